@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { createRequiredTextSchema, timestampSchema } from './fields';
+import { recordBaseSchema } from './record';
+import { ritualGroupSchema } from './ritual';
+
+export const MAX_RITUAL_TITLE_LENGTH = 60;
+export const MAX_RITUAL_STEP_LENGTH = 200;
+export const MAX_RITUAL_STEP_COUNT = 10;
+
+/** A member's own ritual. Removal sets `removedAt` and keeps `title`, which old logs display. */
+export const customRitualSchema = recordBaseSchema.extend({
+  title: createRequiredTextSchema(MAX_RITUAL_TITLE_LENGTH),
+  slot: ritualGroupSchema,
+  steps: z.array(createRequiredTextSchema(MAX_RITUAL_STEP_LENGTH)).max(MAX_RITUAL_STEP_COUNT),
+  removedAt: timestampSchema.nullable(),
+});
+
+export type CustomRitual = z.infer<typeof customRitualSchema>;
