@@ -1,0 +1,110 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { RECORD_SCHEMAS, type CollectionName, type RecordTypes } from '@/lib/domain/collections';
+import {
+  computeNextUpdatedAt,
+  getMonth,
+  isTombstone,
+  type RecordBase,
+  type RecordDraft,
+  type Tombstone,
+} from '@/lib/domain/record';
+import {
+  createLocalCollection,
+  type LocalCollection,
+  type LocalEntry,
+} from '@/lib/sync/localCollection';
+import { hasRevision } from '@/lib/sync/reconcileEntry';
+
+import { UPLOAD_DELAY_MS, type StoreContext } from './storeContext';
+
+/** Autosave stores a dump every 3 seconds; its upload is less frequent. */
+const DUMP_UPLOAD_DELAY_MS = 15_000;
+
+export interface CollectionState<T> {
+  recordsByMonth: Record<string, T[]>;
+}
+
+/** Every action resolves once the device holds the change, and rejects without changing `state`. */
+export interface CollectionStore<T extends RecordBase> {
+  state: StoreApi<CollectionState<T>>;
+  local: LocalCollection;
+  /** Creates or replaces the record `draft.id`. */
+  save(draft: RecordDraft<T>): Promise<void>;
+  /** Like `save`, but builds the draft from the stored record, with no pull in between. */
+  update(id: string, buildDraft: (current: T | undefined) => RecordDraft<T>): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+const recordsByState = new WeakMap<CollectionState<unknown>, unknown[]>();
+
+/** Returns all loaded records, unordered. The array is the same object until `state` changes. */
+export function selectRecords<T>(state: CollectionState<T>): T[] {
+  const records = recordsByState.get(state) ?? Object.values(state.recordsByMonth).flat();
+  recordsByState.set(state, records);
+  return records as T[];
+}
+
+export function selectRecord<T extends RecordBase>(
+  state: CollectionState<T>,
+  id: string,
+): T | undefined {
+  return state.recordsByMonth[getMonth(id)]?.find((record) => record.id === id);
+}
+
+export function createCollectionStore<Name extends CollectionName>(
+  name: Name,
+  { userId, memberStorage, getNowMs, requestUpload }: StoreContext,
+): CollectionStore<RecordTypes[Name]> {
+  type StoredRecord = RecordTypes[Name];
+
+  function toRecord(entry: LocalEntry | undefined): StoredRecord | undefined {
+    return entry && !isTombstone(entry.document) ? (entry.document as StoredRecord) : undefined;
+  }
+
+  const state = createStore<CollectionState<StoredRecord>>(() => ({ recordsByMonth: {} }));
+  const local = createLocalCollection(memberStorage, name, (month, entries) => {
+    const records = entries.map(toRecord).filter((record) => record !== undefined);
+    state.setState({ recordsByMonth: { ...state.getState().recordsByMonth, [month]: records } });
+  });
+
+  /** Returns the sync fields of the document that replaces `previous`. */
+  function buildSyncFields(previous: RecordBase | undefined): Omit<Tombstone, 'id' | 'deleted'> {
+    const fields = { userId, updatedAt: computeNextUpdatedAt(getNowMs(), previous?.updatedAt) };
+    return previous && hasRevision(previous) ? { ...fields, revision: previous.revision } : fields;
+  }
+
+  async function enqueueDocument(
+    id: string,
+    buildDocument: (current: LocalEntry | undefined) => StoredRecord | Tombstone,
+  ): Promise<void> {
+    await local.updateEntries([
+      { id, apply: (current) => ({ document: buildDocument(current), isPending: true }) },
+    ]);
+    requestUpload(name === 'dumps' ? DUMP_UPLOAD_DELAY_MS : UPLOAD_DELAY_MS);
+  }
+
+  const update: CollectionStore<StoredRecord>['update'] = (id, buildDraft) =>
+    enqueueDocument(id, (current) =>
+      RECORD_SCHEMAS[name].parse({
+        ...buildDraft(toRecord(current)),
+        ...buildSyncFields(current?.document),
+      }),
+    );
+
+  return {
+    state,
+    local,
+    update,
+    save: (draft) => update(draft.id, () => draft),
+    async remove(id) {
+      await local.loadMonth(getMonth(id));
+      if (!selectRecord(state.getState(), id)) return;
+      await enqueueDocument(id, (current) => ({
+        id,
+        deleted: true,
+        ...buildSyncFields(current?.document),
+      }));
+    },
+  };
+}

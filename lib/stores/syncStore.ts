@@ -1,0 +1,170 @@
+import { sum, sumBy } from 'es-toolkit/math';
+import { Mutex } from 'es-toolkit/promise';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { WriteDeniedError, type RemoteJournal } from '@/lib/services/remoteJournal';
+import { flushQueue } from '@/lib/sync/flushQueue';
+import type { LocalCollection } from '@/lib/sync/localCollection';
+import type { MemberStorage } from '@/lib/sync/memberStorage';
+import { pullChanges, pullStateSchema } from '@/lib/sync/pullChanges';
+import { computeRetryDelayMs } from '@/lib/sync/retryDelay';
+import { syncProfile } from '@/lib/sync/syncProfile';
+import { createSyncTimer } from '@/lib/sync/syncTimer';
+import { waitForAll } from '@/lib/sync/waitForAll';
+
+import type { LoadingStore } from './loadingStore';
+import type { ProfileStore } from './profileStore';
+
+export interface SyncState {
+  isSyncing: boolean;
+  /** Whether the latest attempt was interrupted by a network or storage error. */
+  hasFailed: boolean;
+  /** Queued records, plus one if the profile has queued fields. */
+  pendingCount: number;
+  /** Whether the server has answered a profile read, so that a null profile means a new account. */
+  isProfileChecked: boolean;
+  /** Progress of the first download on this device; null at other times. */
+  download: { storedCount: number; totalCount: number } | null;
+  isAccountDeleted: boolean;
+}
+
+/** `flush` and `sync` run one at a time, never reject, and resolve to whether they completed. */
+export interface SyncStore {
+  state: StoreApi<SyncState>;
+  /** Exchanges the profile and uploads the write queue. */
+  flush(): Promise<boolean>;
+  /** Flushes, then pulls every collection. */
+  sync(): Promise<boolean>;
+  requestUpload(delayMs: number): void;
+  /** Enables uploads after saves and retries with backoff. Returns the function that disables them. */
+  startTimers(): () => void;
+}
+
+interface SyncStoreOptions {
+  remote: RemoteJournal;
+  memberStorage: MemberStorage;
+  profile: ProfileStore;
+  collections: LocalCollection[];
+  loading: LoadingStore;
+  getNowMs: () => number;
+}
+
+export function createSyncStore({
+  remote,
+  memberStorage,
+  profile,
+  collections,
+  loading,
+  getNowMs,
+}: SyncStoreOptions): SyncStore {
+  const state = createStore<SyncState>(() => ({
+    isSyncing: false,
+    hasFailed: false,
+    pendingCount: 0,
+    isProfileChecked: false,
+    download: null,
+    isAccountDeleted: false,
+  }));
+  const pullState = memberStorage.createValue('pullState', {
+    schema: pullStateSchema,
+    initialValue: { cursors: {}, isFirstDownloadComplete: false },
+  });
+  const mutex = new Mutex();
+  const uploadTimer = createSyncTimer(flush);
+  const retryTimer = createSyncTimer(sync);
+  let failureCount = 0;
+
+  function updatePendingCount(): number {
+    const recordCount = sumBy(
+      collections,
+      (collection) => collection.listPendingDocuments().length,
+    );
+    const pendingCount = recordCount + Number(profile.state.getState().isPending);
+    state.setState({ pendingCount });
+    return pendingCount;
+  }
+
+  async function uploadChanges(): Promise<void> {
+    try {
+      await syncProfile(remote, profile.local);
+    } catch (error) {
+      // Denied profile fields stay queued and must not block the records.
+      if (!(error instanceof WriteDeniedError)) throw error;
+    }
+    state.setState({ isProfileChecked: true });
+    for (const collection of collections) await flushQueue(remote, collection);
+  }
+
+  function onPageStored(documentCount: number): void {
+    state.setState(({ download }) => ({
+      download: download && {
+        ...download,
+        storedCount: Math.min(download.storedCount + documentCount, download.totalCount),
+      },
+    }));
+  }
+
+  async function downloadChanges(): Promise<void> {
+    const { isFirstDownloadComplete } = await pullState.read();
+    if (!isFirstDownloadComplete && !state.getState().download) {
+      const counts = await Promise.all(collections.map(({ name }) => remote.countDocuments(name)));
+      const totalCount = sum(counts);
+      if (totalCount > 0) state.setState({ download: { storedCount: 0, totalCount } });
+    }
+    const context = { remote, pullState, getNowMs, onPageStored };
+    await waitForAll(collections.map((collection) => pullChanges(context, collection)));
+    if (isFirstDownloadComplete) return;
+    await pullState.update((current) => ({ ...current, isFirstDownloadComplete: true }));
+    state.setState({ download: null });
+  }
+
+  async function runAttempt(exchangeChanges: () => Promise<void>): Promise<boolean> {
+    await mutex.acquire();
+    state.setState({ isSyncing: true });
+    // The queue is stored inside the records, so every month must be read to find all of it.
+    await loading.loadHistory();
+    updatePendingCount();
+    const [result] = await Promise.allSettled([exchangeChanges()]);
+    const hasFailed = result.status === 'rejected';
+    const needsRetry = updatePendingCount() > 0 || hasFailed;
+    failureCount = needsRetry ? failureCount + 1 : 0;
+    if (needsRetry) retryTimer.schedule(computeRetryDelayMs(failureCount));
+    state.setState({ isSyncing: false, hasFailed });
+    mutex.release();
+    return !hasFailed;
+  }
+
+  function flush(): Promise<boolean> {
+    return runAttempt(uploadChanges);
+  }
+
+  function sync(): Promise<boolean> {
+    return runAttempt(async () => {
+      if (await remote.isAccountDeleted()) {
+        state.setState({ isAccountDeleted: true });
+        return;
+      }
+      await uploadChanges();
+      await downloadChanges();
+    });
+  }
+
+  function setTimersEnabled(isEnabled: boolean): void {
+    uploadTimer.setEnabled(isEnabled);
+    retryTimer.setEnabled(isEnabled);
+  }
+
+  return {
+    state,
+    flush,
+    sync,
+    requestUpload(delayMs) {
+      updatePendingCount();
+      uploadTimer.schedule(delayMs);
+    },
+    startTimers() {
+      setTimersEnabled(true);
+      return () => setTimersEnabled(false);
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { groupBy } from 'es-toolkit/array';
+import { z } from 'zod';
+
+import type { CollectionName } from '@/lib/domain/collections';
+import { getMonth, type RecordBase } from '@/lib/domain/record';
+
+import type { MemberStorage } from './memberStorage';
+import type { StoredValue } from './storedValue';
+
+/** A record or tombstone on the device. The entries with `isPending` are the write queue. */
+export interface LocalEntry {
+  document: RecordBase;
+  isPending: boolean;
+}
+
+export interface EntryUpdate {
+  id: string;
+  /** Returns the entry to store. Returning `current` itself changes nothing. */
+  apply(current: LocalEntry | undefined): LocalEntry | undefined;
+}
+
+/** One collection on the device, stored as one value per month of record creation. */
+export interface LocalCollection {
+  name: CollectionName;
+  /** Returns the months that `storageNames` holds for this collection. */
+  listMonths(storageNames: string[]): string[];
+  loadMonth(month: string): Promise<unknown>;
+  /** Applies `updates` with one storage write per affected month. */
+  updateEntries(updates: EntryUpdate[]): Promise<void>;
+  /** Returns the queued documents of the loaded months. */
+  listPendingDocuments(): RecordBase[];
+}
+
+/** Documents are validated when saved or pulled, so a launch does not validate each one again. */
+const monthSchema = z.custom<LocalEntry[]>(Array.isArray);
+
+function applyUpdates(entries: LocalEntry[], updates: EntryUpdate[]): LocalEntry[] {
+  const entriesById = new Map(entries.map((entry) => [entry.document.id, entry]));
+  let hasChanges = false;
+  for (const { id, apply } of updates) {
+    const current = entriesById.get(id);
+    const next = apply(current);
+    if (!next || next === current) continue;
+    entriesById.set(id, next);
+    hasChanges = true;
+  }
+  return hasChanges ? [...entriesById.values()] : entries;
+}
+
+export function createLocalCollection(
+  memberStorage: MemberStorage,
+  name: CollectionName,
+  onMonthChange: (month: string, entries: LocalEntry[]) => void,
+): LocalCollection {
+  const namePrefix = `${name}/`;
+  const valuesByMonth = new Map<string, StoredValue<LocalEntry[]>>();
+  const pendingEntriesByMonth = new Map<string, LocalEntry[]>();
+
+  function getMonthValue(month: string): StoredValue<LocalEntry[]> {
+    const existingValue = valuesByMonth.get(month);
+    if (existingValue) return existingValue;
+    const value = memberStorage.createValue(namePrefix + month, {
+      schema: monthSchema,
+      initialValue: [],
+      onChange(entries) {
+        const pendingEntries = entries.filter((entry) => entry.isPending);
+        pendingEntriesByMonth.set(month, pendingEntries);
+        onMonthChange(month, entries);
+      },
+    });
+    valuesByMonth.set(month, value);
+    return value;
+  }
+
+  return {
+    name,
+    listMonths: (storageNames) =>
+      storageNames
+        .filter((storageName) => storageName.startsWith(namePrefix))
+        .map((storageName) => storageName.slice(namePrefix.length)),
+    loadMonth: (month) => getMonthValue(month).read(),
+    async updateEntries(updates) {
+      const updatesByMonth = groupBy(updates, (update) => getMonth(update.id));
+      await Promise.all(
+        Object.entries(updatesByMonth).map(([month, monthUpdates]) =>
+          getMonthValue(month).update((entries) => applyUpdates(entries, monthUpdates)),
+        ),
+      );
+    },
+    listPendingDocuments: () =>
+      [...pendingEntriesByMonth.values()].flat().map((entry) => entry.document),
+  };
+}
