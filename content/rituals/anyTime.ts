@@ -1,0 +1,150 @@
+import type { Ritual } from '@/lib/domain/ritual';
+
+import { BREATHING_CAUTION } from './cautions';
+
+export const ANY_TIME_RITUALS: Ritual[] = [
+  {
+    id: 'the-long-exhale',
+    title: 'The long exhale',
+    slot: 'any',
+    tagline: 'Leave fight-or-flight',
+    summary: 'Two breaths in and one long breath out, for when the Shadow sounds the alarm.',
+    steps: [
+      'Sit or lie down, and breathe in through your nose.',
+      'At the top, take a second, short breath in.',
+      'Let it all out through your mouth, more slowly than it came.',
+      'Drop your shoulders and repeat, without hurrying.',
+    ],
+    tips: [
+      'The second breath is a sip. Do not force it.',
+      'Practise on a quiet day, so that it is there on a loud one.',
+    ],
+    caution: BREATHING_CAUTION,
+    audioUrl: null,
+    durationSec: 180,
+  },
+  {
+    id: 'ride-the-urge',
+    title: 'Ride the urge',
+    slot: 'any',
+    tagline: 'Let it crest and pass',
+    summary: 'The Shadow says it has to be now. Watch the urge without obeying it.',
+    steps: [
+      'Stop, and say what it is: “This is an urge to…”',
+      'Find where it sits in your body, and rate it from one to five.',
+      'Breathe slowly and keep your attention on that spot.',
+      'Watch it rise, shift or fade.',
+      'Rate it again, then choose what you do next.',
+    ],
+    tips: [
+      'It may get stronger before it eases. That is not a sign you are doing it wrong.',
+      'The urge does not have to go. The ritual is the gap you put between it and the act.',
+    ],
+    caution:
+      'This is not for withdrawal from alcohol or drugs, or for urges to harm yourself. For those, contact a doctor, a crisis line or emergency services now.',
+    audioUrl: null,
+    durationSec: 240,
+  },
+  {
+    id: 'half-speed',
+    title: 'Half speed',
+    slot: 'any',
+    tagline: 'In for four, out six',
+    summary: 'The Shadow likes you rushed. Slow to six breaths a minute and stay there.',
+    steps: [
+      'Sit or lie down, with one hand below your ribs.',
+      'Breathe in through your nose for four seconds.',
+      'Breathe out for six seconds, with no hold.',
+      'Keep that pace for about three minutes.',
+    ],
+    tips: [
+      'Slow does not mean deep. Take ordinary amounts of air.',
+      'Use it before the thing you dread, as well as after.',
+    ],
+    caution: BREATHING_CAUTION,
+    audioUrl: null,
+    durationSec: 240,
+  },
+  {
+    id: 'on-your-own-side',
+    title: 'On your own side',
+    slot: 'any',
+    tagline: 'After a mistake',
+    summary: 'After a slip, the Shadow piles on. Answer as you would for a friend.',
+    steps: [
+      'Say what happened, and admit that it stings.',
+      'Imagine a friend bringing you the same mistake.',
+      'Write what you would tell them: honest, and on their side.',
+      'Put your own name at the top and read it back.',
+    ],
+    tips: [
+      'If kind feels false, aim for fair.',
+      'Keep the note. The Shadow reuses its lines, so you can reuse yours.',
+    ],
+    caution: null,
+    audioUrl: null,
+    durationSec: 240,
+  },
+  {
+    id: 'back-in-the-room',
+    title: 'Back in the room',
+    slot: 'any',
+    tagline: 'Count down the senses',
+    summary: 'When the Shadow drags you elsewhere, count your way back through the senses.',
+    steps: [
+      'Name five things you can see.',
+      'Touch four things, and notice how each feels.',
+      'Pick out three sounds.',
+      'Find two smells.',
+      'Notice one taste.',
+    ],
+    tips: [
+      'Be exact: “a chipped blue mug”, not “a mug”. Say it aloud if you can.',
+      'If a sense gives you nothing, use another. The count is only a handrail.',
+    ],
+    caution: null,
+    audioUrl: null,
+    durationSec: 180,
+  },
+  {
+    id: 'say-its-name',
+    title: 'Say its name',
+    slot: 'any',
+    tagline: 'One word for it',
+    summary: 'The Shadow works best in vagueness. Give the feeling a word, a size, a place.',
+    steps: [
+      'Stop, and ask what you are feeling.',
+      'Choose the one word that fits best.',
+      'Rate its strength from one to five.',
+      'Find where it sits in your body, and say all three: “Dread, four, stomach.”',
+    ],
+    tips: [
+      'Go past “bad” and “stressed”. Try ashamed, resentful, lonely, bored or afraid.',
+      '“I feel like a failure” is a verdict. Look for the feeling underneath it.',
+    ],
+    caution: null,
+    audioUrl: null,
+    durationSec: 120,
+  },
+  {
+    id: 'second-opinion',
+    title: 'Second opinion',
+    slot: 'any',
+    tagline: 'Advise yourself',
+    summary: 'You have heard the Shadow’s view. Step back and advise yourself by name.',
+    steps: [
+      'Picture yourself from across the room.',
+      'Using your own name, describe what that person is facing.',
+      'Ask what they are afraid of, and what will matter in a month.',
+      'Give them one piece of advice, by name. Then take it.',
+    ],
+    tips: [
+      'When you slip back into “I”, say your name again and carry on.',
+      'Borrow the tone of someone you trust to be straight with you.',
+    ],
+    caution:
+      'Skip this one if you are prone to dissociation, or to feeling unreal or detached from yourself.',
+    audioUrl: null,
+    durationSec: 180,
+  },
+];

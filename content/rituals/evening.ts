@@ -1,0 +1,151 @@
+import type { Ritual } from '@/lib/domain/ritual';
+
+import { BREATHING_CAUTION } from './cautions';
+
+export const EVENING_RITUALS: Ritual[] = [
+  {
+    id: 'close-the-day',
+    title: 'Close the day',
+    slot: 'evening',
+    tagline: 'Park the open loops',
+    summary: 'Write down what is unfinished, so the Shadow has nothing to hold at midnight.',
+    steps: [
+      'On paper, list everything you need to do tomorrow and in the next few days.',
+      'Make each item specific: who, what, and the first move.',
+      'Mark the one you will start with.',
+      'Put the list where you will see it in the morning, and leave it there.',
+    ],
+    tips: [
+      '“Email Priya the figures” is easier to put down than “sort out work”.',
+      'If something surfaces in bed, add one line. Do not start on it.',
+    ],
+    caution: null,
+    audioUrl: null,
+    durationSec: 300,
+  },
+  {
+    id: 'unclench',
+    title: 'Unclench',
+    slot: 'evening',
+    tagline: 'Head to toe',
+    summary: 'The Shadow leaves its grip in the body. Tense each part, then let it go.',
+    steps: [
+      'Lie down or sit back, and loosen anything tight.',
+      'Screw up your face for five seconds, at about half your strength.',
+      'Let go all at once. Rest for up to thirty seconds and notice the difference.',
+      'Work down: shoulders, arms, hands, upper back, stomach, hips, thighs, calves and feet.',
+      'Lie still for a few breaths before you move.',
+    ],
+    tips: [
+      'Firm is enough. Nothing should hurt or cramp.',
+      'Keep breathing while you tense, and leave the rest of your body slack.',
+    ],
+    caution:
+      'Skip any part that is injured or painful. If you have high blood pressure, ask your doctor first, and never hold your breath as you tense.',
+    audioUrl: null,
+    durationSec: 480,
+  },
+  {
+    id: 'for-the-record',
+    title: 'For the record',
+    slot: 'evening',
+    tagline: 'Three good things',
+    summary: 'The Shadow only records the failures. Enter three things it left out.',
+    steps: [
+      'Go back through the day, from waking to now.',
+      'Write down three things that went well, however small.',
+      'Under each, write why it happened.',
+      'Read them back and underline your own part.',
+    ],
+    tips: [
+      'Write events, not categories. “Jo rang at lunch” beats “friends”.',
+      'On a bad day, go smaller. You are not claiming the day was good.',
+    ],
+    caution: null,
+    audioUrl: null,
+    durationSec: 240,
+  },
+  {
+    id: 'lights-down',
+    title: 'Lights down',
+    slot: 'evening',
+    tagline: 'Four, seven, eight',
+    summary: 'Four counted breaths, for when the Shadow wants one more hour.',
+    steps: [
+      'Sit or lie down, and let your breath out.',
+      'Breathe in quietly through your nose for four seconds.',
+      'Hold for seven.',
+      'Breathe out through your mouth for eight.',
+      'Do four rounds at most, then breathe normally.',
+    ],
+    tips: [
+      'Purse your lips to make the out-breath last.',
+      'If seven is too long, count faster and keep the proportions.',
+    ],
+    caution: BREATHING_CAUTION,
+    audioUrl: null,
+    durationSec: 120,
+  },
+  {
+    id: 'visiting-hours',
+    title: 'Visiting hours',
+    slot: 'evening',
+    tagline: 'Give worry a time slot',
+    summary: 'Give the Shadow a fixed time to say its worst. Then show it the door.',
+    steps: [
+      'Sit in the same place at the same time, early in the evening. Not your bed.',
+      'Write down every worry, without arguing with it.',
+      'Beside each one you can act on, write the next step.',
+      'Mark the rest “not tonight”.',
+      'When the time is up, close the page and leave the chair.',
+    ],
+    tips: [
+      'When a worry turns up early, note a word or two and keep it for its appointment.',
+      'Have something ordinary to do straight afterwards, such as cooking or a shower.',
+    ],
+    caution:
+      'Do not do this just before bed. Leave a couple of hours between this ritual and sleep.',
+    audioUrl: null,
+    durationSec: 360,
+  },
+  {
+    id: 'drop-the-charges',
+    title: 'Drop the charges',
+    slot: 'evening',
+    tagline: 'Forgive one lapse',
+    summary: 'The Shadow would try you all night. Own the lapse, forgive it, name a step.',
+    steps: [
+      'Write what you did or left undone, in one plain sentence.',
+      'Write what it cost, without rounding up.',
+      'Write “I forgive myself for…” and finish the sentence.',
+      'Name the next step, and when you will take it.',
+    ],
+    tips: [
+      'Cross out “always”, “never” and any name you called yourself.',
+      'Forgiving is not excusing. If someone else paid for the lapse, make the repair your next step.',
+    ],
+    caution: null,
+    audioUrl: null,
+    durationSec: 240,
+  },
+  {
+    id: 'night-rounds',
+    title: 'Night rounds',
+    slot: 'evening',
+    tagline: 'Check in, feet to head',
+    summary: 'Leave the Shadow talking upstairs, and check on the body, part by part.',
+    steps: [
+      'Lie down. Close your eyes, or rest them on one spot.',
+      'Notice what is there in your feet: warmth, pressure, tingling or nothing.',
+      'Move slowly up through your legs, back, stomach, chest, hands, shoulders and face.',
+      'End by feeling your whole body at once.',
+    ],
+    tips: [
+      'You are taking stock. Nothing has to relax or change.',
+      'When you drift, go back to the last part you remember.',
+    ],
+    caution: 'Stop if anxiety rises. Open your eyes, look around the room and name what you see.',
+    audioUrl: null,
+    durationSec: 360,
+  },
+];
