@@ -26,3 +26,4 @@ export const dumpSchema = recordBaseSchema
   });
 
 export type Dump = z.infer<typeof dumpSchema>;
+export type DumpText = Pick<Dump, 'body' | 'plainText' | 'wordCount'>;
