@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
-import { computeWordingKeys } from './triggerMatching/wordingKeys';
+import { computeSubjectKeys } from './triggerMatching/wordingKeys';
 import type { TriggerMerge } from './triggerMerge';
 
 export interface TriggerGroup<T> {
@@ -54,8 +54,8 @@ export function groupByWording<T>(
   merges: readonly TriggerMerge[] = [],
 ): TriggerGroup<T>[] {
   const textCounts = countTexts(entries.map(getText), merges);
-  const wordingKeys = computeWordingKeys([...textCounts.keys()]);
-  const getKey = (text: string): string => wordingKeys.get(text) ?? text;
+  const subjectKeys = computeSubjectKeys([...textCounts.keys()]);
+  const getKey = (text: string): string => subjectKeys.get(text) ?? text;
   const targetKeys = resolveMerges(merges, getKey);
   const labels = selectLabels(textCounts, getKey);
 
