@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildTriggerMerge } from '@/tests/support/records';
 
@@ -21,6 +21,7 @@ test.each([
   ['the form of a negation', 'couldn’t sleep', 'no sleep'],
   ['generic words around one subject', 'supervisor meeting', 'email from supervisor'],
   ['detail after an established subject', 'traffic jam', 'traffic'],
+  ['what one person did', 'fight with dan', 'Dan overruled me'],
   ['case in another script', 'Работа', 'работа'],
 ])('merges texts that differ in %s', (_, first, second) => {
   expect(groupTriggers([first, second])).toEqual([[first, second]]);
@@ -44,6 +45,7 @@ test.each([
   ['lonely', 'lovely'],
   ['tired', 'tried'],
   ['exams', 'eye exam'],
+  ['missed the train', 'train ticket went up'],
   ['chapter 3', 'chapter 4'],
   ['3 emails', '3 meetings'],
   ['спал', 'не спал'],

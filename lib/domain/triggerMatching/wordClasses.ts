@@ -37,8 +37,8 @@ const GENERIC_WORDS = splitList(`
 
   email mail message msg text call phone ping alert letter note post chat news form doc list
   photo pic picture video app story work job home house room office friend people person someone
-  everyone everything something guy thing stuff issue problem situation plan prep pile load lot
-  mate event appointment session invite reminder number tone face opinion sound seem
+  everyone everywhere everything something guy thing stuff issue problem situation plan prep pile load lot
+  mate event appointment session invite reminder update number tone face opinion sound seem
 
   today tonight tomorrow tmrw yesterday morning afternoon evening night day week weekend month
   year hour hr hrs minute min time next last before after pre during until till ago now soon due
@@ -60,13 +60,15 @@ const PREDICATE_WORDS = splitList(`
   messy dirty important online one two three few half group team`);
 
 /** Predicates that change what a subject means: "good sleep" is not "bad sleep". */
-const CONTRAST_WORDS = splitList('good great nice happy win won low high hot cold die died dead');
+const CONTRAST_WORDS = splitList(
+  'good great nice happy win won praise low high hot cold die died dead',
+);
 
 const GENERIC_STEMS = new Set(GENERIC_WORDS.map(stemmer));
 const PREDICATE_STEMS = new Set(PREDICATE_WORDS.map(stemmer));
 const CONTRAST_STEMS = new Set(CONTRAST_WORDS.map(stemmer));
 const CLOCK_TIME_PATTERN = /^\d+(am|pm)$/;
-const NUMBER_PATTERN = /^\d/;
+const NUMBER_PATTERN = /^\d+(st|nd|rd|th)?$/;
 
 /** Frequent words that are one keystroke from another frequent word. */
 const CONFUSABLE_WORDS = new Set(

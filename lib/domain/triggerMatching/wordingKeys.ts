@@ -1,5 +1,7 @@
 /** Texts are matched by key, never pairwise, so matching is linear and merges do not chain. */
 
+import { uniq } from 'es-toolkit/array';
+
 import { foldText } from '../foldText';
 import { extractTerms, NEGATION_TERM } from './extractTerms';
 import { isContrastStem, isGenericStem, isPredicateStem } from './wordClasses';
@@ -7,6 +9,12 @@ import { isContrastStem, isGenericStem, isPredicateStem } from './wordClasses';
 const IGNORED_CHARACTER_PATTERN = /[\s.,!?\ufe0f]/g;
 /** Other scripts have no anchors, because their negations are not recognised. */
 const ANCHOR_PATTERN = /^[a-z]{2,}$/;
+/** Positions in which a word usually denotes a person: "with Sam", "Sam's tone", "Sam called". */
+const PERSON_PATTERNS = [
+  /\b(?:from|with|w) (?:my |the |a )?([a-z]+)\W*$/,
+  /\b([a-z]+)'s /,
+  /^(?:my |the )?([a-z]+) (?:asked|called|emailed|messaged|rang|replied|said|texted|told|wants)\b/,
+];
 
 function joinTerms(terms: readonly string[]): string {
   return [...terms].sort().join(' ');
@@ -25,19 +33,15 @@ export function listSubjectTerms(terms: readonly string[]): string[] {
   );
 }
 
-/** Returns the terms that are a whole text, or the only subject of two different wordings. */
+function listPersonWords(text: string): string[] {
+  const foldedText = foldText(text);
+  return PERSON_PATTERNS.flatMap((pattern) => pattern.exec(foldedText)?.[1] ?? []);
+}
+
+/** Returns the terms that make up a whole text. */
 function findAnchors(termLists: Iterable<string[]>): Set<string> {
-  const anchors = new Set<string>();
-  const previousWordings = new Map<string, string>();
-  for (const terms of termLists) {
-    const [subject, ...otherSubjects] = listSubjectTerms(terms);
-    if (!subject || otherSubjects.length > 0 || !ANCHOR_PATTERN.test(subject)) continue;
-    const wording = joinTerms(terms);
-    const hasOtherWording = (previousWordings.get(subject) ?? wording) !== wording;
-    if (terms.length === 1 || hasOtherWording) anchors.add(subject);
-    previousWordings.set(subject, wording);
-  }
-  return anchors;
+  const soleTerms = [...termLists].filter((terms) => terms.length === 1).flat();
+  return new Set(soleTerms.filter((term) => ANCHOR_PATTERN.test(term)));
 }
 
 function reduceToSubject(terms: string[], anchors: ReadonlySet<string>): string[] {
@@ -56,12 +60,13 @@ export function computeWordingKeys(texts: readonly string[]): Map<string, string
 
 /**
  * Also matches texts with the same subject: "supervisor meeting" and "email from supervisor". A
- * subject that starts with an anchor joins it: "exam results" joins "exams", but "eye exam" does not.
+ * person, or a word that is a whole text, is an anchor, and a subject that starts with an anchor
+ * joins it: "exam results" joins "exams", but "eye exam" does not.
  */
 export function computeSubjectKeys(texts: readonly string[]): Map<string, string> {
-  const termLists = extractTerms(texts);
+  const termLists = extractTerms(uniq([...texts, ...texts.flatMap(listPersonWords)]));
   const anchors = findAnchors(termLists.values());
-  return new Map(
-    [...termLists].map(([text, terms]) => [text, buildKey(text, reduceToSubject(terms, anchors))]),
-  );
+  const computeKey = (text: string): string =>
+    buildKey(text, reduceToSubject(termLists.get(text) ?? [], anchors));
+  return new Map(texts.map((text) => [text, computeKey(text)]));
 }
