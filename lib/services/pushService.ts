@@ -14,7 +14,7 @@ export interface PushService {
   getPermission(): Promise<NotificationPermission>;
   /** Prompts if the permission is `undetermined`; iOS never prompts a second time. */
   requestPermission(): Promise<NotificationPermission>;
-  /** Resolves to null when this device cannot receive pushes. */
+  /** Resolves to this device's token, whatever the permission; null if it has none. */
   getToken(): Promise<string | null>;
   /** Calls `listener` for a push that arrives while the app is in the foreground. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;
