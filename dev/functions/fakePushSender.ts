@@ -1,0 +1,11 @@
+import type { PushSender } from '@/functions/src/pushSender';
+import * as logger from 'firebase-functions/logger';
+
+
+/** Records each push in the emulator's log. */
+export const fakePushSender: PushSender = {
+  async sendPush(push) {
+    logger.info('Simulated push', push);
+    return 'sent';
+  },
+};
