@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { localDateSchema, ratingSchema } from './fields';
-import { recordBaseSchema } from './record';
+import { recordBaseSchema, type RecordBase } from './record';
 
 /** The editor accepts no further text beyond this length. */
 export const MAX_DUMP_TEXT_LENGTH = 50_000;
@@ -27,3 +27,7 @@ export const dumpSchema = recordBaseSchema
 
 export type Dump = z.infer<typeof dumpSchema>;
 export type DumpText = Pick<Dump, 'body' | 'plainText' | 'wordCount'>;
+
+export function isDump(document: RecordBase): document is Dump {
+  return 'body' in document;
+}
