@@ -12,6 +12,7 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  setLogLevel,
   startAfter,
   Timestamp,
   type DocumentData,
@@ -32,8 +33,13 @@ import {
 } from '@/lib/services/remoteJournal';
 
 export const PULL_PAGE_SIZE = 200;
-const REQUEST_TIMEOUT_MS = 20_000;
+/** Dumps are far larger than other records, and a page must arrive within the timeout. */
+export const DUMP_PULL_PAGE_SIZE = 25;
+export const REQUEST_TIMEOUT_MS = 20_000;
 const MICROS_PER_SECOND = 1_000_000;
+
+/** The lite SDK reports HTTP 400, as for a document over 1 MiB, as `failed-precondition`. */
+const DENIED_WRITE_CODES = ['permission-denied', 'failed-precondition'];
 
 function limitDuration<T>(request: Promise<T>): Promise<T> {
   return pTimeout(request, { milliseconds: REQUEST_TIMEOUT_MS });
@@ -43,7 +49,7 @@ async function awaitWrite(request: Promise<void>, collectionName: string): Promi
   try {
     await limitDuration(request);
   } catch (error) {
-    const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
+    const isDenied = error instanceof FirebaseError && DENIED_WRITE_CODES.includes(error.code);
     throw isDenied ? new WriteDeniedError(`A write to ${collectionName} was denied`) : error;
   }
 }
@@ -65,6 +71,8 @@ export function createFirestoreJournal(
   userId: string,
   reportError: ErrorReporter,
 ): RemoteJournal {
+  // The SDK logs the body of each failed request, which holds journal text.
+  setLogLevel('silent');
   const profileReference = doc(firestore, 'users', userId);
 
   /** Reports a document that fails its schema and returns null, so that it blocks no other. */
@@ -88,12 +96,13 @@ export function createFirestoreJournal(
     },
 
     async listChanges(collectionName, after) {
+      const pageSize = collectionName === 'dumps' ? DUMP_PULL_PAGE_SIZE : PULL_PAGE_SIZE;
       const pageQuery = query(
         collection(profileReference, collectionName),
         orderBy('syncedAt'),
         orderBy(documentId()),
         ...(after ? [startAfter(toTimestamp(after.syncedAtMicros), after.id)] : []),
-        limit(PULL_PAGE_SIZE),
+        limit(pageSize),
       );
       const { docs: snapshots } = await limitDuration(getDocs(pageQuery));
       const lastSnapshot = snapshots.at(-1);
@@ -102,7 +111,7 @@ export function createFirestoreJournal(
           .map((snapshot) => parseDocument(collectionName, snapshot.data()))
           .filter((document) => document !== null),
         lastPosition: lastSnapshot ? getSyncPosition(lastSnapshot) : null,
-        hasMore: snapshots.length === PULL_PAGE_SIZE,
+        hasMore: snapshots.length === pageSize,
       };
     },
 
@@ -113,7 +122,9 @@ export function createFirestoreJournal(
 
     async readProfile() {
       const snapshot = await limitDuration(getDoc(profileReference));
-      return snapshot.exists() ? profileSchema.parse(snapshot.data()) : null;
+      // The server can store its own fields before a device has uploaded the profile.
+      const hasClientFields = snapshot.get('fieldUpdatedAt') !== undefined;
+      return hasClientFields ? profileSchema.parse(snapshot.data()) : null;
     },
 
     writeProfileFields(profile, fields) {

@@ -19,7 +19,7 @@ import { hasRevision } from '@/lib/sync/reconcileEntry';
 import { UPLOAD_DELAY_MS, type StoreContext } from './storeContext';
 
 /** Autosave stores a dump every 3 seconds; its upload is less frequent. */
-const DUMP_UPLOAD_DELAY_MS = 15_000;
+export const DUMP_UPLOAD_DELAY_MS = 15_000;
 
 export interface CollectionState<T> {
   recordsByMonth: Record<string, T[]>;
@@ -68,10 +68,11 @@ export function createCollectionStore<Name extends CollectionName>(
     state.setState({ recordsByMonth: { ...state.getState().recordsByMonth, [month]: records } });
   });
 
-  /** Returns the sync fields of the document that replaces `previous`. */
+  /** Returns the sync fields of the document that replaces `previous`. They override a draft's. */
   function buildSyncFields(previous: RecordBase | undefined): Omit<Tombstone, 'id' | 'deleted'> {
     const fields = { userId, updatedAt: computeNextUpdatedAt(getNowMs(), previous?.updatedAt) };
-    return previous && hasRevision(previous) ? { ...fields, revision: previous.revision } : fields;
+    if (name !== 'dumps') return fields;
+    return { ...fields, revision: previous && hasRevision(previous) ? previous.revision : 0 };
   }
 
   async function enqueueDocument(
@@ -79,7 +80,10 @@ export function createCollectionStore<Name extends CollectionName>(
     buildDocument: (current: LocalEntry | undefined) => StoredRecord | Tombstone,
   ): Promise<void> {
     await local.updateEntries([
-      { id, apply: (current) => ({ document: buildDocument(current), isPending: true }) },
+      {
+        id,
+        apply: (current) => ({ ...current, document: buildDocument(current), isPending: true }),
+      },
     ]);
     requestUpload(name === 'dumps' ? DUMP_UPLOAD_DELAY_MS : UPLOAD_DELAY_MS);
   }

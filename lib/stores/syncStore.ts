@@ -5,9 +5,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { WriteDeniedError, type RemoteJournal } from '@/lib/services/remoteJournal';
 import { flushQueue } from '@/lib/sync/flushQueue';
 import type { LocalCollection } from '@/lib/sync/localCollection';
-import type { MemberStorage } from '@/lib/sync/memberStorage';
+import { PULL_STATE_NAME, type MemberStorage } from '@/lib/sync/memberStorage';
 import { pullChanges, pullStateSchema } from '@/lib/sync/pullChanges';
 import { computeRetryDelayMs } from '@/lib/sync/retryDelay';
+import { runEveryStep, type SyncStep } from '@/lib/sync/runEveryStep';
 import { syncProfile } from '@/lib/sync/syncProfile';
 import { createSyncTimer } from '@/lib/sync/syncTimer';
 import { waitForAll } from '@/lib/sync/waitForAll';
@@ -65,7 +66,7 @@ export function createSyncStore({
     download: null,
     isAccountDeleted: false,
   }));
-  const pullState = memberStorage.createValue('pullState', {
+  const pullState = memberStorage.createValue(PULL_STATE_NAME, {
     schema: pullStateSchema,
     initialValue: { cursors: {}, isFirstDownloadComplete: false },
   });
@@ -84,15 +85,20 @@ export function createSyncStore({
     return pendingCount;
   }
 
-  async function uploadChanges(): Promise<void> {
+  async function exchangeProfile(): Promise<void> {
     try {
       await syncProfile(remote, profile.local);
     } catch (error) {
-      // Denied profile fields stay queued and must not block the records.
+      // Like a denied record, denied fields stay queued without failing the attempt.
       if (!(error instanceof WriteDeniedError)) throw error;
     }
     state.setState({ isProfileChecked: true });
-    for (const collection of collections) await flushQueue(remote, collection);
+  }
+
+  async function uploadChanges(): Promise<void> {
+    const flushSteps = collections.map((collection) => () => flushQueue(remote, collection));
+    await runEveryStep([exchangeProfile, ...flushSteps]);
+    updatePendingCount();
   }
 
   function onPageStored(documentCount: number): void {
@@ -118,35 +124,48 @@ export function createSyncStore({
     state.setState({ download: null });
   }
 
-  async function runAttempt(exchangeChanges: () => Promise<void>): Promise<boolean> {
-    await mutex.acquire();
-    state.setState({ isSyncing: true });
-    // The queue is stored inside the records, so every month must be read to find all of it.
-    await loading.loadHistory();
+  /** The queue is stored inside the records, so every month must be read to find all of it. */
+  async function loadQueue(): Promise<void> {
+    const isLoaded = await loading.loadHistory();
     updatePendingCount();
-    const [result] = await Promise.allSettled([exchangeChanges()]);
-    const hasFailed = result.status === 'rejected';
-    const needsRetry = updatePendingCount() > 0 || hasFailed;
+    if (!isLoaded) throw new Error('The write queue is incomplete: a storage key is unreadable');
+  }
+
+  /** The first request also ends the attempt early when the server is unreachable. */
+  async function runServerSteps(steps: SyncStep[]): Promise<void> {
+    if (await remote.isAccountDeleted()) state.setState({ isAccountDeleted: true });
+    else await runEveryStep(steps);
+  }
+
+  function scheduleRetry(hasFailed: boolean): void {
+    // A save made during the attempt has its own upload scheduled, and is not a failure.
+    const hasUnscheduledWrites = updatePendingCount() > 0 && !uploadTimer.isScheduled();
+    const needsRetry = hasFailed || hasUnscheduledWrites;
     failureCount = needsRetry ? failureCount + 1 : 0;
     if (needsRetry) retryTimer.schedule(computeRetryDelayMs(failureCount));
-    state.setState({ isSyncing: false, hasFailed });
-    mutex.release();
-    return !hasFailed;
+  }
+
+  async function runAttempt(serverSteps: SyncStep[]): Promise<boolean> {
+    await mutex.acquire();
+    try {
+      state.setState({ isSyncing: true });
+      const attempt = runEveryStep([loadQueue, () => runServerSteps(serverSteps)]);
+      const [result] = await Promise.allSettled([attempt]);
+      const hasFailed = result.status === 'rejected';
+      scheduleRetry(hasFailed);
+      state.setState({ isSyncing: false, hasFailed });
+      return !hasFailed;
+    } finally {
+      mutex.release();
+    }
   }
 
   function flush(): Promise<boolean> {
-    return runAttempt(uploadChanges);
+    return runAttempt([uploadChanges]);
   }
 
   function sync(): Promise<boolean> {
-    return runAttempt(async () => {
-      if (await remote.isAccountDeleted()) {
-        state.setState({ isAccountDeleted: true });
-        return;
-      }
-      await uploadChanges();
-      await downloadChanges();
-    });
+    return runAttempt([uploadChanges, downloadChanges]);
   }
 
   function setTimersEnabled(isEnabled: boolean): void {

@@ -4,48 +4,81 @@ import type { RecordBase } from '@/lib/domain/record';
 import { WriteDeniedError, type RemoteJournal } from '@/lib/services/remoteJournal';
 
 import type { EntryUpdate, LocalCollection } from './localCollection';
-import { acknowledgeUpload, hasRevision, reconcileEntry } from './reconcileEntry';
+import {
+  acknowledgeUpload,
+  hasRevision,
+  reconcileAbsentDocument,
+  reconcileEntry,
+} from './reconcileEntry';
 
-const CONCURRENT_WRITE_COUNT = 10;
+export const CONCURRENT_REQUEST_COUNT = 10;
 
-/** Uploads `document` and returns the resulting local updates. Rejects if the server is unreachable. */
-async function uploadDocument(
-  remote: RemoteJournal,
-  { name }: LocalCollection,
-  document: RecordBase,
-): Promise<EntryUpdate[]> {
-  const { id } = document;
-  const upload = hasRevision(document)
-    ? { ...document, revision: document.revision + 1 }
-    : document;
-  try {
-    await remote.writeDocument(name, upload);
-    return [{ id, apply: (current) => acknowledgeUpload(current, upload) }];
-  } catch (error) {
-    if (!(error instanceof WriteDeniedError)) throw error;
+/** Sends one request per document and stores each result. Stops after a batch with a failure. */
+async function sendInBatches(
+  collection: LocalCollection,
+  documents: RecordBase[],
+  sendRequest: (document: RecordBase) => Promise<EntryUpdate>,
+): Promise<void> {
+  for (const batch of chunk(documents, CONCURRENT_REQUEST_COUNT)) {
+    const results = await Promise.allSettled(batch.map(sendRequest));
+    await collection.updateEntries(
+      results.filter((result) => result.status === 'fulfilled').map((result) => result.value),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   }
-  // Stale and invalid writes are both denied. Only the server's copy distinguishes them.
-  const remoteDocument = await remote.readDocument(name, id);
-  if (!remoteDocument) return [];
-  return [{ id, apply: (current) => reconcileEntry(current, remoteDocument) }];
 }
 
 /**
- * Uploads each pending document of `collection` once, in separate writes, so that a denied document
- * stays queued without blocking another. Rejects on the first network or storage error.
+ * Returns the document to send. A dump takes the next revision and is stored as sent, so that after
+ * a lost response the device recognises its own write instead of merging with it.
+ */
+async function prepareUpload(
+  collection: LocalCollection,
+  document: RecordBase,
+): Promise<RecordBase> {
+  if (!hasRevision(document)) return document;
+  const upload = { ...document, revision: document.revision + 1 };
+  await collection.updateEntries([
+    { id: upload.id, apply: (current) => current && { ...current, unconfirmedUpload: upload } },
+  ]);
+  return upload;
+}
+
+/**
+ * Uploads the pending documents of `collection` in separate writes, so that a denied document stays
+ * queued without blocking another. Rejects on the first network or storage error.
  */
 export async function flushQueue(
   remote: RemoteJournal,
   collection: LocalCollection,
 ): Promise<void> {
-  for (const documents of chunk(collection.listPendingDocuments(), CONCURRENT_WRITE_COUNT)) {
-    const results = await Promise.allSettled(
-      documents.map((document) => uploadDocument(remote, collection, document)),
-    );
-    await collection.updateEntries(
-      results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
-    );
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
+  const deniedIds = new Set<string>();
+
+  async function readServerCopy({ id }: RecordBase): Promise<EntryUpdate> {
+    const remoteDocument = await remote.readDocument(collection.name, id);
+    if (!remoteDocument) return { id, apply: reconcileAbsentDocument };
+    return { id, apply: (current) => reconcileEntry(current, remoteDocument) };
   }
+
+  async function uploadDocument(document: RecordBase): Promise<EntryUpdate> {
+    const upload = await prepareUpload(collection, document);
+    try {
+      await remote.writeDocument(collection.name, upload);
+      return { id: upload.id, apply: (current) => acknowledgeUpload(current, upload) };
+    } catch (error) {
+      if (!(error instanceof WriteDeniedError)) throw error;
+    }
+    // Stale and invalid writes are both denied. Only the server's copy distinguishes them.
+    deniedIds.add(upload.id);
+    return readServerCopy(upload);
+  }
+
+  await sendInBatches(collection, collection.listUnconfirmedUploads(), readServerCopy);
+  await sendInBatches(collection, collection.listPendingDocuments(), uploadDocument);
+  // A denied dump is now based on the server's revision, so a second write can succeed at once.
+  const rebasedDumps = collection
+    .listPendingDocuments()
+    .filter((document) => hasRevision(document) && deniedIds.has(document.id));
+  await sendInBatches(collection, rebasedDumps, uploadDocument);
 }

@@ -6,11 +6,14 @@ import { getMonth, type RecordBase } from '@/lib/domain/record';
 
 import type { MemberStorage } from './memberStorage';
 import type { StoredValue } from './storedValue';
+import { waitForAll } from './waitForAll';
 
 /** A record or tombstone on the device. The entries with `isPending` are the write queue. */
 export interface LocalEntry {
   document: RecordBase;
   isPending: boolean;
+  /** A dump as last sent, kept until the server is known to hold it or a competing revision. */
+  unconfirmedUpload?: RecordBase;
 }
 
 export interface EntryUpdate {
@@ -29,6 +32,7 @@ export interface LocalCollection {
   updateEntries(updates: EntryUpdate[]): Promise<void>;
   /** Returns the queued documents of the loaded months. */
   listPendingDocuments(): RecordBase[];
+  listUnconfirmedUploads(): RecordBase[];
 }
 
 /** Documents are validated when saved or pulled, so a launch does not validate each one again. */
@@ -72,6 +76,10 @@ export function createLocalCollection(
     return value;
   }
 
+  function listPendingEntries(): LocalEntry[] {
+    return [...pendingEntriesByMonth.values()].flat();
+  }
+
   return {
     name,
     listMonths: (storageNames) =>
@@ -81,13 +89,14 @@ export function createLocalCollection(
     loadMonth: (month) => getMonthValue(month).read(),
     async updateEntries(updates) {
       const updatesByMonth = groupBy(updates, (update) => getMonth(update.id));
-      await Promise.all(
+      await waitForAll(
         Object.entries(updatesByMonth).map(([month, monthUpdates]) =>
           getMonthValue(month).update((entries) => applyUpdates(entries, monthUpdates)),
         ),
       );
     },
-    listPendingDocuments: () =>
-      [...pendingEntriesByMonth.values()].flat().map((entry) => entry.document),
+    listPendingDocuments: () => listPendingEntries().map((entry) => entry.document),
+    listUnconfirmedUploads: () =>
+      listPendingEntries().flatMap((entry) => entry.unconfirmedUpload ?? []),
   };
 }

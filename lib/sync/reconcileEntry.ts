@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import type { Dump } from '@/lib/domain/dump';
 import { mergeDumpContent } from '@/lib/domain/dumpMerge';
 import { computeNextUpdatedAt, type RecordBase } from '@/lib/domain/record';
@@ -13,6 +15,12 @@ export function hasRevision(document: RecordBase): document is RevisionedDocumen
 
 function isDump(document: RevisionedDocument): document is Dump {
   return 'body' in document;
+}
+
+/** Returns a pending entry whose next upload follows the server's `revision`. */
+function rebaseDocument(document: RecordBase, revision: number): LocalEntry {
+  const rebasedDocument: RevisionedDocument = { ...document, revision };
+  return { document: rebasedDocument, isPending: true };
 }
 
 function mergeDumps(local: Dump, remote: Dump): LocalEntry {
@@ -34,8 +42,7 @@ function resolveRevisionConflict(
 ): LocalEntry {
   if (isDump(local) && isDump(remote)) return mergeDumps(local, remote);
   if (remote.updatedAt >= local.updatedAt) return { document: remote, isPending: false };
-  const rebasedDocument: RevisionedDocument = { ...local, revision: remote.revision };
-  return { document: rebasedDocument, isPending: true };
+  return rebaseDocument(local, remote.revision);
 }
 
 /**
@@ -45,6 +52,7 @@ function resolveRevisionConflict(
 export function reconcileEntry(local: LocalEntry | undefined, remote: RecordBase): LocalEntry {
   const remoteEntry = { document: remote, isPending: false };
   if (!local) return remoteEntry;
+  if (isEqual(local.unconfirmedUpload, remote)) return acknowledgeUpload(local, remote);
 
   const { document, isPending } = local;
   if (!isPending) return remote.updatedAt > document.updatedAt ? remoteEntry : local;
@@ -59,7 +67,10 @@ export function acknowledgeUpload(local: LocalEntry | undefined, uploaded: Recor
   if (!local || local.document.updatedAt === uploaded.updatedAt) {
     return { document: uploaded, isPending: false };
   }
-  if (!hasRevision(uploaded)) return local;
-  const rebasedDocument: RevisionedDocument = { ...local.document, revision: uploaded.revision };
-  return { document: rebasedDocument, isPending: true };
+  return hasRevision(uploaded) ? rebaseDocument(local.document, uploaded.revision) : local;
+}
+
+/** Returns the entry to keep once the server is known to hold no document with its id. */
+export function reconcileAbsentDocument(local: LocalEntry | undefined): LocalEntry | undefined {
+  return local && hasRevision(local.document) ? rebaseDocument(local.document, 0) : local;
 }

@@ -21,6 +21,15 @@ export interface StoredValue<T> {
   update(apply: (current: T) => T): Promise<void>;
 }
 
+function parseJson(key: string, text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // The message of a SyntaxError can quote `text`, which must not reach an error report.
+    throw new Error(`Invalid JSON in ${key}`);
+  }
+}
+
 /**
  * Returns a cached, versioned JSON value under `key`. Operations run one at a time, and an update
  * rejects if the read before it fails, so an unreadable key is never overwritten.
@@ -34,7 +43,7 @@ export function createStoredValue<T>(
   let cache: { value: T } | undefined;
 
   function parseValue(text: string): T {
-    const { formatVersion, value } = envelopeSchema.parse(JSON.parse(text));
+    const { formatVersion, value } = envelopeSchema.parse(parseJson(key, text));
     if (formatVersion !== STORAGE_FORMAT_VERSION) {
       throw new Error(
         `Unsupported formatVersion ${formatVersion} in ${key}; expected ${STORAGE_FORMAT_VERSION}`,

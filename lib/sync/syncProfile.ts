@@ -1,17 +1,16 @@
-import { union } from 'es-toolkit/array';
+import { sortBy, union } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { mergeAssignments, type Assignment } from '@/lib/domain/assignments';
-import { SLOTS } from '@/lib/domain/fields';
+import { SLOTS, type Slot } from '@/lib/domain/fields';
 import {
   profileFieldSchema,
   profileSchema,
   type Profile,
   type ProfileField,
 } from '@/lib/domain/profile';
-import { computeNextUpdatedAt } from '@/lib/domain/record';
 import type { RemoteJournal } from '@/lib/services/remoteJournal';
 
 import type { StoredValue } from './storedValue';
@@ -27,15 +26,17 @@ function isFieldNewer(profile: Profile, other: Profile, field: ProfileField): bo
   return (profile.fieldUpdatedAt[field] ?? 0) > (other.fieldUpdatedAt[field] ?? 0);
 }
 
-/** Keeps both devices' history. Per slot, the device that chose its ritual last wins a shared date. */
-function mergeAssignmentHistories(local: Profile, remote: Profile): Assignment[] {
-  return SLOTS.flatMap((slot) => {
-    const isLocalPreferred = isFieldNewer(local, remote, `${slot}RitualId`);
-    const [preferred, other] = isLocalPreferred ? [local, remote] : [remote, local];
-    return mergeAssignments(preferred.assignments, other.assignments).filter(
-      (assignment) => assignment.slot === slot,
-    );
-  });
+/** Keeps both devices' history of `slot`. The ritual chosen last applies from its date onwards. */
+function mergeSlotAssignments(local: Profile, remote: Profile, slot: Slot): Assignment[] {
+  const field = `${slot}RitualId` as const;
+  const [newer, older] = isFieldNewer(remote, local, field) ? [remote, local] : [local, remote];
+  const newerHistory = newer.assignments.filter((assignment) => assignment.slot === slot);
+  const olderHistory = older.assignments.filter((assignment) => assignment.slot === slot);
+  const history = mergeAssignments(newerHistory, olderHistory);
+  if (newerHistory.length === 0 || !isFieldNewer(newer, older, field)) return history;
+  return history.filter(({ fromDate }) =>
+    newerHistory.some((assignment) => assignment.fromDate >= fromDate),
+  );
 }
 
 /** Returns `remote` overlaid with the pending local fields that are newer than the server's. */
@@ -52,15 +53,14 @@ export function reconcileProfile(local: LocalProfile | null, remote: Profile): L
   const profile = { ...remote, ...pick(local.profile, pendingFields), fieldUpdatedAt };
   if (!local.pendingFields.includes('assignments')) return { profile, pendingFields };
 
-  const assignmentsUpdatedAt = computeNextUpdatedAt(
-    fieldUpdatedAt.assignments ?? 0,
-    remote.fieldUpdatedAt.assignments,
-  );
+  const assignments = SLOTS.flatMap((slot) => mergeSlotAssignments(local.profile, remote, slot));
+  // With the lowest valid stamp, the write is denied if another device writes after this merge.
+  const assignmentsStamp = (remote.fieldUpdatedAt.assignments ?? 0) + 1;
   return {
     profile: {
       ...profile,
-      assignments: mergeAssignmentHistories(local.profile, remote),
-      fieldUpdatedAt: { ...fieldUpdatedAt, assignments: assignmentsUpdatedAt },
+      assignments: sortBy(assignments, ['fromDate']),
+      fieldUpdatedAt: { ...fieldUpdatedAt, assignments: assignmentsStamp },
     },
     pendingFields: union(pendingFields, ['assignments']),
   };

@@ -1,6 +1,7 @@
 export interface SyncTimer {
   /** Runs the callback within `delayMs`. An earlier scheduled run is kept; a later one is advanced. */
   schedule(delayMs: number): void;
+  isScheduled(): boolean;
   /** A timer starts disabled. While disabled it ignores `schedule`. */
   setEnabled(isEnabled: boolean): void;
 }
@@ -26,6 +27,7 @@ export function createSyncTimer(callback: () => unknown): SyncTimer {
         callback();
       }, delayMs);
     },
+    isScheduled: () => dueAt !== Infinity,
     setEnabled(isEnabled) {
       isTimerEnabled = isEnabled;
       cancelRun();

@@ -16,6 +16,7 @@ export function createMemoryRemote() {
     isReachable: true,
     isAccountDeleted: false,
     profile: null,
+    pageSize: 200,
     putDocument(name, document) {
       syncedAtMicros = Math.max(Date.now() * 1_000, syncedAtMicros + 1);
       rows[name].delete(document.id);
@@ -47,10 +48,11 @@ export function createMemoryRemote() {
       const changedRows = [...rows[name].values()].filter(
         ({ position }) => !after || position.syncedAtMicros > after.syncedAtMicros,
       );
+      const pageRows = changedRows.slice(0, server.pageSize);
       return {
-        documents: changedRows.map((row) => row.document),
-        lastPosition: changedRows.at(-1)?.position ?? null,
-        hasMore: false,
+        documents: pageRows.map((row) => row.document),
+        lastPosition: pageRows.at(-1)?.position ?? null,
+        hasMore: pageRows.length === server.pageSize,
       };
     }),
     countDocuments: createRequest((name) => rows[name].size),
