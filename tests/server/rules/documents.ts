@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 import { serverTimestamp } from 'firebase/firestore/lite';
 
-import { COLLECTION_NAMES } from '@/lib/domain/collections';
+import { COLLECTION_NAMES, RECORD_SCHEMAS } from '@/lib/domain/collections';
 import { profileFieldSchema } from '@/lib/domain/profile';
 import {
   buildCustomRitual,
@@ -30,6 +30,10 @@ const RECORD_BUILDERS = {
   triggerMerges: buildTriggerMerge,
 };
 
+export function listRecordFields(collectionName) {
+  return Object.keys(RECORD_SCHEMAS[collectionName].shape);
+}
+
 /** Returns clients, an unwritten `record` with `fields`, and the `edit` and `tombstone` after it. */
 export function prepareRecord(collectionName, fields = {}) {
   const clients = createClients();
@@ -43,11 +47,9 @@ export function prepareRecord(collectionName, fields = {}) {
   const nextRevision = collectionName === 'dumps' ? { revision: 2 } : {};
   const edit = { ...record, ...nextRevision, updatedAt: STORED_UPDATED_AT + 1 };
   const syncFields = pick(edit, ['id', 'userId', 'updatedAt', 'syncedAt', 'revision']);
-  const collectionPath = `users/${clients.userId}/${collectionName}`;
   return {
     ...clients,
-    collectionPath,
-    path: `${collectionPath}/${record.id}`,
+    path: `users/${clients.userId}/${collectionName}/${record.id}`,
     record,
     edit,
     tombstone: { ...syncFields, deleted: true },
