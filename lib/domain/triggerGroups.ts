@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
-import { computeSubjectKeys } from './triggerMatching/wordingKeys';
+import { computePhraseKeys, computeSubjectKeys } from './triggerMatching/wordingKeys';
 import type { TriggerMerge } from './triggerMerge';
 
 export interface TriggerGroup<T> {
@@ -47,15 +47,16 @@ function selectLabels(
   return labels;
 }
 
-/** Groups `entries` whose texts name the same thing. Groups and entries keep the input order. */
-export function groupByWording<T>(
+/** Groups and their entries keep the input order. */
+function groupByKey<T>(
   entries: readonly T[],
   getText: (entry: T) => string,
-  merges: readonly TriggerMerge[] = [],
+  computeKeys: (texts: string[]) => Map<string, string>,
+  merges: readonly TriggerMerge[],
 ): TriggerGroup<T>[] {
   const textCounts = countTexts(entries.map(getText), merges);
-  const subjectKeys = computeSubjectKeys([...textCounts.keys()]);
-  const getKey = (text: string): string => subjectKeys.get(text) ?? text;
+  const keys = computeKeys([...textCounts.keys()]);
+  const getKey = (text: string): string => keys.get(text) ?? text;
   const targetKeys = resolveMerges(merges, getKey);
   const labels = selectLabels(textCounts, getKey);
 
@@ -68,6 +69,23 @@ export function groupByWording<T>(
     groups.set(key, group);
   }
   return [...groups.values()];
+}
+
+/** Groups only variants of one phrase, so "skipped the gym" stays apart from "went to the gym". */
+export function groupByPhrase<T>(
+  entries: readonly T[],
+  getText: (entry: T) => string,
+): TriggerGroup<T>[] {
+  return groupByKey(entries, getText, computePhraseKeys, []);
+}
+
+/** Groups variants of one phrase, texts with the same subject, and texts that `merges` joins. */
+export function groupByWording<T>(
+  entries: readonly T[],
+  getText: (entry: T) => string,
+  merges: readonly TriggerMerge[] = [],
+): TriggerGroup<T>[] {
+  return groupByKey(entries, getText, computeSubjectKeys, merges);
 }
 
 /** Partitions `texts`, repeats included, into wordings of one trigger. See docs/analysis.md. */

@@ -54,7 +54,7 @@ function reduceToSubject(terms: string[], anchors: ReadonlySet<string>): string[
 }
 
 /** Matches texts that differ only in case, punctuation, word order, inflection, fillers or typos. */
-export function computeWordingKeys(texts: readonly string[]): Map<string, string> {
+export function computePhraseKeys(texts: readonly string[]): Map<string, string> {
   return new Map([...extractTerms(texts)].map(([text, terms]) => [text, buildKey(text, terms)]));
 }
 
