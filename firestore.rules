@@ -70,10 +70,6 @@ service cloud.firestore {
       return isEpochMs(data.occurredAt) && isLocalDate(data.localDate) && isLocalTime(data.localTime);
     }
 
-    function isTombstone(data) {
-      return hasOnlyRecordKeys(data, ['deleted']) && data.deleted == true;
-    }
-
     match /rituals/{ritualId} {
       allow read: if request.auth != null;
     }
@@ -142,145 +138,112 @@ service cloud.firestore {
           && areFieldsNewer(changedKeys, data.fieldUpdatedAt, storedData.get('fieldUpdatedAt', {}));
       }
 
-      function canWriteRecord(recordId) {
-        let data = request.resource.data;
+      allow get: if isOwner(userId);
+      allow create: if canWriteProfile(request.resource.data, {});
+      allow update: if canWriteProfile(request.resource.data, resource.data);
+    }
+
+    match /users/{userId}/{collectionName}/{recordId} {
+      function isRitualLog(data) {
+        let keys = ['ritualId', 'slot', 'localDate', 'completedAt', 'moodBefore', 'moodAfter', 'note'];
+        return hasOnlyRecordKeys(data, keys)
+          && isId(data.ritualId)
+          && data.slot in ['morning', 'evening']
+          && isLocalDate(data.localDate)
+          && recordId == data.localDate + '_' + data.slot
+          && isEpochMs(data.completedAt)
+          && isRating(data.moodBefore)
+          && isRating(data.moodAfter)
+          && isOptionalText(data.note, 300);
+      }
+
+      function isHijack(data) {
+        return hasOnlyRecordKeys(data, [
+            'occurredAt', 'localDate', 'localTime',
+            'trigger', 'behaviour', 'aftermath', 'intensity', 'tags'
+          ])
+          && isOccurrence(data)
+          && isText(data.trigger, 1, 200)
+          && isText(data.behaviour, 1, 200)
+          && isOptionalText(data.aftermath, 300)
+          && isRating(data.intensity)
+          && isTextList(data.tags, 30);
+      }
+
+      function isDump(data) {
+        let keys = ['localDate', 'body', 'plainText', 'mood', 'wordCount', 'revision'];
+        return hasOnlyRecordKeys(data, keys)
+          && isLocalDate(data.localDate)
+          && recordId == data.localDate
+          && isText(data.body, 0, 400000)
+          && isText(data.plainText, 0, 110000)
+          && (data.mood == null || isRating(data.mood))
+          && (data.wordCount is int && data.wordCount >= 0);
+      }
+
+      function isUrge(data) {
+        return hasOnlyRecordKeys(data, ['occurredAt', 'localDate', 'localTime', 'trigger'])
+          && isOccurrence(data)
+          && isOptionalText(data.trigger, 200);
+      }
+
+      function isPlan(data) {
+        return hasOnlyRecordKeys(data, ['trigger', 'action', 'createdAt', 'startDate', 'archivedAt'])
+          && isText(data.trigger, 1, 200)
+          && isText(data.action, 1, 200)
+          && isEpochMs(data.createdAt)
+          && isLocalDate(data.startDate)
+          && (data.archivedAt == null || isEpochMs(data.archivedAt));
+      }
+
+      function isCustomRitual(data) {
+        return hasOnlyRecordKeys(data, ['title', 'slot', 'steps', 'removedAt'])
+          && isText(data.title, 1, 60)
+          && data.slot in ['morning', 'evening', 'any']
+          && isTextList(data.steps, 200)
+          && (data.removedAt == null || isEpochMs(data.removedAt));
+      }
+
+      function isTriggerMerge(data) {
+        return hasOnlyRecordKeys(data, ['sourceTrigger', 'targetTrigger'])
+          && isText(data.sourceTrigger, 1, 200)
+          && isText(data.targetTrigger, 1, 200);
+      }
+
+      function isTombstone(data) {
+        let keys = collectionName == 'dumps' ? ['deleted', 'revision'] : ['deleted'];
+        return hasOnlyRecordKeys(data, keys) && data.deleted == true;
+      }
+
+      function isClientCollection() {
+        return collectionName in
+          ['ritualLogs', 'hijacks', 'dumps', 'urges', 'plans', 'customRituals', 'triggerMerges'];
+      }
+
+      // The latest updatedAt wins, and a dump must also be based on the stored revision.
+      function canWriteRecord(data, storedData) {
         return canWrite(userId)
+          && isClientCollection()
           && isId(recordId)
           && data.id == recordId
           && data.userId == userId
           && data.syncedAt == request.time
           && isEpochMs(data.updatedAt)
-          && (resource == null || data.updatedAt > resource.data.updatedAt);
+          && data.updatedAt > storedData.get('updatedAt', -1)
+          && (collectionName != 'dumps' || data.revision == storedData.get('revision', 0) + 1)
+          && (isTombstone(data)
+            || (collectionName == 'ritualLogs' && isRitualLog(data))
+            || (collectionName == 'hijacks' && isHijack(data))
+            || (collectionName == 'dumps' && isDump(data))
+            || (collectionName == 'urges' && isUrge(data))
+            || (collectionName == 'plans' && isPlan(data))
+            || (collectionName == 'customRituals' && isCustomRitual(data))
+            || (collectionName == 'triggerMerges' && isTriggerMerge(data)));
       }
 
-      allow get: if isOwner(userId);
-      allow create: if canWriteProfile(request.resource.data, {});
-      allow update: if canWriteProfile(request.resource.data, resource.data);
-
-      match /ritualLogs/{recordId} {
-        function isRitualLog(data) {
-          return hasOnlyRecordKeys(data, [
-              'ritualId', 'slot', 'localDate', 'completedAt', 'moodBefore', 'moodAfter', 'note'
-            ])
-            && isId(data.ritualId)
-            && data.slot in ['morning', 'evening']
-            && isLocalDate(data.localDate)
-            && recordId == data.localDate + '_' + data.slot
-            && isEpochMs(data.completedAt)
-            && isRating(data.moodBefore)
-            && isRating(data.moodAfter)
-            && isOptionalText(data.note, 300);
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && (isTombstone(request.resource.data) || isRitualLog(request.resource.data));
-      }
-
-      match /hijacks/{recordId} {
-        function isHijack(data) {
-          return hasOnlyRecordKeys(data, [
-              'occurredAt', 'localDate', 'localTime',
-              'trigger', 'behaviour', 'aftermath', 'intensity', 'tags'
-            ])
-            && isOccurrence(data)
-            && isText(data.trigger, 1, 200)
-            && isText(data.behaviour, 1, 200)
-            && isOptionalText(data.aftermath, 300)
-            && isRating(data.intensity)
-            && isTextList(data.tags, 30);
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && (isTombstone(request.resource.data) || isHijack(request.resource.data));
-      }
-
-      match /dumps/{recordId} {
-        function isDump(data) {
-          return hasOnlyRecordKeys(data, [
-              'localDate', 'body', 'plainText', 'mood', 'wordCount', 'revision'
-            ])
-            && isLocalDate(data.localDate)
-            && recordId == data.localDate
-            && isText(data.body, 0, 400000)
-            && isText(data.plainText, 0, 110000)
-            && (data.mood == null || isRating(data.mood))
-            && data.wordCount is int
-            && data.wordCount >= 0;
-        }
-
-        function isDumpTombstone(data) {
-          return hasOnlyRecordKeys(data, ['deleted', 'revision']) && data.deleted == true;
-        }
-
-        // A device that has not seen the stored revision must merge with it first.
-        function isNextRevision(revision) {
-          return revision is int && revision == (resource == null ? 0 : resource.data.revision) + 1;
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && isNextRevision(request.resource.data.revision)
-          && (isDumpTombstone(request.resource.data) || isDump(request.resource.data));
-      }
-
-      match /urges/{recordId} {
-        function isUrge(data) {
-          return hasOnlyRecordKeys(data, ['occurredAt', 'localDate', 'localTime', 'trigger'])
-            && isOccurrence(data)
-            && isOptionalText(data.trigger, 200);
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && (isTombstone(request.resource.data) || isUrge(request.resource.data));
-      }
-
-      match /plans/{recordId} {
-        function isPlan(data) {
-          return hasOnlyRecordKeys(data, ['trigger', 'action', 'createdAt', 'startDate', 'archivedAt'])
-            && isText(data.trigger, 1, 200)
-            && isText(data.action, 1, 200)
-            && isEpochMs(data.createdAt)
-            && isLocalDate(data.startDate)
-            && (data.archivedAt == null || isEpochMs(data.archivedAt));
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && (isTombstone(request.resource.data) || isPlan(request.resource.data));
-      }
-
-      match /customRituals/{recordId} {
-        function isCustomRitual(data) {
-          return hasOnlyRecordKeys(data, ['title', 'slot', 'steps', 'removedAt'])
-            && isText(data.title, 1, 60)
-            && data.slot in ['morning', 'evening', 'any']
-            && isTextList(data.steps, 200)
-            && (data.removedAt == null || isEpochMs(data.removedAt));
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && (isTombstone(request.resource.data) || isCustomRitual(request.resource.data));
-      }
-
-      match /triggerMerges/{recordId} {
-        function isTriggerMerge(data) {
-          return hasOnlyRecordKeys(data, ['sourceTrigger', 'targetTrigger'])
-            && isText(data.sourceTrigger, 1, 200)
-            && isText(data.targetTrigger, 1, 200);
-        }
-
-        allow read: if isOwner(userId);
-        allow create, update: if canWriteRecord(recordId)
-          && (isTombstone(request.resource.data) || isTriggerMerge(request.resource.data));
-      }
-
-      match /reports/{recordId} {
-        allow read: if isOwner(userId);
-      }
+      allow read: if isOwner(userId) && (isClientCollection() || collectionName == 'reports');
+      allow create: if canWriteRecord(request.resource.data, {});
+      allow update: if canWriteRecord(request.resource.data, resource.data);
     }
   }
 }
