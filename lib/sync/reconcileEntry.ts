@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import type { Dump } from '@/lib/domain/dump';
+import { isDump, type Dump } from '@/lib/domain/dump';
 import { mergeDumpContent } from '@/lib/domain/dumpMerge';
 import { computeNextUpdatedAt, type RecordBase } from '@/lib/domain/record';
 
@@ -11,10 +11,6 @@ type RevisionedDocument = RecordBase & { revision: number };
 /** Only dumps and their tombstones have a revision. */
 export function hasRevision(document: RecordBase): document is RevisionedDocument {
   return 'revision' in document;
-}
-
-function isDump(document: RevisionedDocument): document is Dump {
-  return 'body' in document;
 }
 
 /** Returns a pending entry whose next upload follows the server's `revision`. */
