@@ -3,7 +3,6 @@ import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { onCall, type CallableFunction } from 'firebase-functions/https';
 
-
 import { requireUserId } from './requireMember';
 
 const MARKER_TTL_MS = 30 * DAY_MS;
