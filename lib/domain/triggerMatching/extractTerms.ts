@@ -10,6 +10,7 @@ import { isFillerWord, isNegationWord } from './wordClasses';
 export const NEGATION_TERM = 'not';
 
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+const MAX_NAME_LENGTH = 7;
 
 /** Returns the folded words of `text`, without possessives or stretched letters ("boreddd"). */
 export function splitWords(text: string): string[] {
@@ -40,6 +41,13 @@ function buildVocabulary(wordLists: readonly string[][]): Set<string> {
   return new Set([...words, ...words.map((word) => word.replace(/([^sui])s$/, '$1'))]);
 }
 
+/** Keeps a final "e" that the stemmer would drop if it tells two names apart: Simon and Simone. */
+function stemWord(word: string, vocabulary: ReadonlySet<string>): string {
+  const isDistinctName =
+    word.length <= MAX_NAME_LENGTH && word.endsWith('e') && vocabulary.has(word.slice(0, -1));
+  return isDistinctName ? word : stemmer(word);
+}
+
 /** Maps each of `texts` to its distinct stems in order, without fillers and with typos unified. */
 export function extractTerms(texts: readonly string[]): Map<string, string[]> {
   const wordLists = texts.map(splitWords);
@@ -48,7 +56,7 @@ export function extractTerms(texts: readonly string[]): Map<string, string[]> {
   const toTerms = memoize((word: string): string[] => {
     const correctedWord = corrections.get(word) ?? word;
     if (isFillerWord(correctedWord)) return [];
-    return [isNegationWord(correctedWord) ? NEGATION_TERM : stemmer(correctedWord)];
+    return [isNegationWord(correctedWord) ? NEGATION_TERM : stemWord(correctedWord, vocabulary)];
   });
   return new Map(
     texts.map((text, index) => {

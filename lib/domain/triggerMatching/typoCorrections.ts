@@ -67,6 +67,14 @@ function listMisspellings(word: string): string[] {
   ];
 }
 
+/** Returns the `[source, target]` spellings to unify for `word`. A listed word is never a source. */
+function listSpellingPairs(word: string, vocabulary: ReadonlySet<string>): string[][] {
+  return listMisspellings(word)
+    .filter((other) => other !== word && vocabulary.has(other))
+    .map((other) => (isListedWord(other) ? [word, other] : [other, word]))
+    .filter(([source]) => !isListedWord(source));
+}
+
 /**
  * Maps a word of `vocabulary` to another spelling of it in `vocabulary`. Without a dictionary the
  * result may be the misspelt one of the two; it is only ever compared, never displayed.
@@ -74,16 +82,12 @@ function listMisspellings(word: string): string[] {
 export function findTypoCorrections(vocabulary: ReadonlySet<string>): Map<string, string> {
   const corrections = new Map<string, string>();
   const targets = new Set<string>();
-  const candidates = [...vocabulary].filter((word) => CORRECTABLE_WORD_PATTERN.test(word)).sort();
-  for (const word of candidates) {
-    const target = corrections.get(word) ?? word;
-    for (const misspelling of listMisspellings(word)) {
-      const isResolved = corrections.has(misspelling) || targets.has(misspelling);
-      if (misspelling === word || !vocabulary.has(misspelling) || isResolved) continue;
-      if (isListedWord(misspelling)) continue;
-      corrections.set(misspelling, target);
-      targets.add(target);
-    }
+  const words = [...vocabulary].filter((word) => CORRECTABLE_WORD_PATTERN.test(word)).sort();
+  for (const [source, target] of words.flatMap((word) => listSpellingPairs(word, vocabulary))) {
+    if (corrections.has(source) || targets.has(source)) continue;
+    const finalTarget = corrections.get(target) ?? target;
+    corrections.set(source, finalTarget);
+    targets.add(finalTarget);
   }
   return corrections;
 }
