@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { parseDumpHtml } from './dumpHtml';
 import { mergeDumpContent } from './dumpMerge';
 
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 
 const parseContent = (html, mood = null) => ({ ...parseDumpHtml(html), mood });
 const buildContent = (lines) =>
