@@ -17,10 +17,11 @@ const htmlFilter = new FilterXSS({
 
 /**
  * Removes every attribute and every tag outside the allowlist, such as the `span` that WebKit adds
- * when it joins paragraphs. Typed markup arrives escaped and stays escaped. Idempotent.
+ * when it joins paragraphs. Typed markup arrives escaped and stays escaped. The result is trimmed,
+ * like a stored body. Idempotent.
  */
 export function sanitizeDumpHtml(html: string): string {
-  return htmlFilter.process(html.replace(LITERAL_LESS_THAN_PATTERN, '&lt;'));
+  return htmlFilter.process(html.replace(LITERAL_LESS_THAN_PATTERN, '&lt;')).trim();
 }
 
 /** Returns the sanitised `html` and its text, one line per block. Blank HTML has empty text. */

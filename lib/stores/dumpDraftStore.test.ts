@@ -66,6 +66,13 @@ describe('saving', () => {
     expect(statuses).toEqual(['empty', 'unsaved', 'saving', 'saved']);
   });
 
+  test('reports a body that ends in a space as saved', async () => {
+    const draft = openDraft();
+    draft.setBody('one ');
+    await draft.save();
+    expect(draft.getState().saveStatus).toBe('saved');
+  });
+
   test('does not autosave once stopped', async () => {
     const draft = openDraft();
     draft.setBody('one');

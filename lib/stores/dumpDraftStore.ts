@@ -181,7 +181,10 @@ export function createDumpDraftStore({ dumps, localDate }: DumpDraftStoreOptions
     await saveMutex.acquire();
     const stopFollowing = followStoredDump();
     try {
-      while (!isEquivalent(getContent(), storedContent)) {
+      // A keystroke or pull during a write needs a further write.
+      let attemptedContent: DumpContent | null = null;
+      while (getContent() !== attemptedContent && !isEquivalent(getContent(), storedContent)) {
+        attemptedContent = getContent();
         state.setState({ saveStatus: 'saving' });
         await writeContent();
       }
