@@ -1,7 +1,8 @@
-import { createFunctions } from '@/functions/src/createFunctions';
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createFunctions } from '@/functions/src/createFunctions';
 
 import { fakePushSender } from './fakePushSender';
 import { fakePurchaseVerifier } from './simulatedReceipt';
@@ -11,8 +12,9 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 
 const app = initializeApp();
 
-export const { verifyPurchase, sendReminders } = createFunctions({
+export const { runAnalysis, deleteAccount, verifyPurchase, sendReminders } = createFunctions({
   firestore: getFirestore(app),
+  auth: getAuth(app),
   purchaseVerifier: fakePurchaseVerifier,
   pushSender: fakePushSender,
 });

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from './createFunctions';
@@ -6,8 +7,9 @@ import { missingPurchaseVerifier, missingPushSender } from './missingAdapters';
 
 const app = initializeApp();
 
-export const { verifyPurchase, sendReminders } = createFunctions({
+export const { runAnalysis, deleteAccount, verifyPurchase, sendReminders } = createFunctions({
   firestore: getFirestore(app),
+  auth: getAuth(app),
   purchaseVerifier: missingPurchaseVerifier,
   pushSender: missingPushSender,
 });
