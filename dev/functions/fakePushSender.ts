@@ -1,6 +1,6 @@
-import type { PushSender } from '@/functions/src/pushSender';
 import * as logger from 'firebase-functions/logger';
 
+import type { PushSender } from '@/functions/src/pushSender';
 
 /** Records each push in the emulator's log. */
 export const fakePushSender: PushSender = {

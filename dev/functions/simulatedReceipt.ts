@@ -1,7 +1,7 @@
+import { attempt } from 'es-toolkit/util';
 
 import type { PurchaseVerifier } from '@/functions/src/purchaseVerifier';
 import { purchaseSchema, type Purchase } from '@/lib/domain/purchase';
-import { attempt } from 'es-toolkit/util';
 
 /** A simulated receipt is the purchase as unsigned JSON. */
 export function buildSimulatedReceipt(purchase: Purchase): string {

@@ -1,10 +1,10 @@
+import { tzOffset } from '@date-fns/tz';
+import type { z } from 'zod';
 
 import { timestampSchema } from '@/lib/domain/fields';
 import { addLocalDays, DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/localDate';
 import { profileSchema } from '@/lib/domain/profile';
 import { listReminders, type Reminder } from '@/lib/domain/reminders';
-import { tzOffset } from '@date-fns/tz';
-import type { z } from 'zod';
 
 /** After an outage, an older reminder is dropped instead of arriving at the wrong time of day. */
 const MAX_PUSH_DELAY_MS = HOUR_MS;

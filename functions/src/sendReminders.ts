@@ -1,6 +1,3 @@
-import type { Reminder } from '@/lib/domain/reminders';
-import { getRitualLogId } from '@/lib/domain/ritualLog';
-import { notifications } from '@/locales/en/notifications';
 import { filterAsync } from 'es-toolkit/array';
 import {
   GrpcStatus,
@@ -11,6 +8,9 @@ import {
 import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
+import type { Reminder } from '@/lib/domain/reminders';
+import { getRitualLogId } from '@/lib/domain/ritualLog';
+import { notifications } from '@/locales/en/notifications';
 
 import { planPushes, pushSettingsSchema } from './planPushes';
 import type { PushSender } from './pushSender';

@@ -1,16 +1,16 @@
 import { createHash } from 'node:crypto';
 
+import { compact, without } from 'es-toolkit/array';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
+import { z } from 'zod';
+
 import {
   computeEntitlement,
   subscriptionStatusSchema,
   type Purchase,
   type SubscriptionStatus,
 } from '@/lib/domain/purchase';
-import { compact, without } from 'es-toolkit/array';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
-import { z } from 'zod';
-
 
 import type { PurchaseVerifier } from './purchaseVerifier';
 import { requireActiveUserId } from './requireMember';
