@@ -12,12 +12,8 @@ service cloud.firestore {
       return isOwner(userId) && !exists(/databases/$(database)/documents/deletedAccounts/$(userId));
     }
 
-    // The schemas count code points, whereas size() counts a non-BMP character twice.
     function isText(value, minLength, maxLength) {
-      return value is string
-        && value.size() >= minLength
-        && (value.size() <= maxLength
-          || value.replace('[\\x{10000}-\\x{10FFFF}]', '_').size() <= maxLength);
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
     function isOptionalText(value, maxLength) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createRequiredTextSchema, timestampSchema } from './fields';
+import { createRequiredTextSchema, createTextSchema, timestampSchema } from './fields';
 import { recordBaseSchema } from './record';
 import { ritualGroupSchema } from './ritual';
 
@@ -16,4 +16,12 @@ export const customRitualSchema = recordBaseSchema.extend({
   removedAt: timestampSchema.nullable(),
 });
 
+/** Steps are objects because a form's field array needs that. Blank steps are dropped on saving. */
+export const customRitualFormSchema = customRitualSchema.pick({ title: true, slot: true }).extend({
+  steps: z
+    .array(z.object({ text: createTextSchema(MAX_RITUAL_STEP_LENGTH) }))
+    .refine((steps) => steps.some((step) => step.text !== ''), { path: [0, 'text'] }),
+});
+
+export type CustomRitualFormValues = z.infer<typeof customRitualFormSchema>;
 export type CustomRitual = z.infer<typeof customRitualSchema>;

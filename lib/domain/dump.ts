@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { localDateSchema, ratingSchema } from './fields';
+import { createTextSchema, localDateSchema, ratingSchema } from './fields';
 import { recordBaseSchema, type RecordBase } from './record';
 
 /** The editor accepts no further text beyond this length. */
@@ -13,8 +13,8 @@ export const MAX_STORED_DUMP_BODY_LENGTH = 400_000;
 export const dumpSchema = recordBaseSchema
   .extend({
     localDate: localDateSchema,
-    body: z.string().max(MAX_STORED_DUMP_BODY_LENGTH),
-    plainText: z.string().max(MAX_STORED_DUMP_TEXT_LENGTH),
+    body: createTextSchema(MAX_STORED_DUMP_BODY_LENGTH),
+    plainText: createTextSchema(MAX_STORED_DUMP_TEXT_LENGTH),
     mood: ratingSchema.nullable(),
     wordCount: z.int().min(0),
     /** The server revision that this text is based on; 0 before the first upload. */

@@ -14,19 +14,28 @@ export const timestampSchema = z.int().min(0).max(253_402_300_799_999);
 
 export type Slot = z.infer<typeof slotSchema>;
 
-/** Returns a schema for trimmed text of 1 to `maxLength` characters. */
-export function createRequiredTextSchema(maxLength: number): z.ZodType<string, string> {
-  return z.string().trim().min(1).max(maxLength);
-}
-
-/** Returns a schema for trimmed text of up to `maxLength` characters; blank text becomes null. */
-export function createOptionalTextSchema(
-  maxLength: number,
-): z.ZodType<string | null, string | null> {
+/**
+ * Returns a schema for trimmed text whose `length` is at most `maximum`. The security rules count
+ * UTF-16 units like `length`, whereas zod's own `max` counts code points.
+ */
+export function createTextSchema(maximum: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength)
+    .superRefine((text, context) => {
+      if (text.length > maximum) context.addIssue({ code: 'too_big', origin: 'string', maximum });
+    });
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).min(1);
+}
+
+/** Blank text becomes null. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodType<string | null, string | null> {
+  return createTextSchema(maxLength)
     .nullable()
     .transform((text) => text || null);
 }

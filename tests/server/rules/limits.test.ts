@@ -38,10 +38,10 @@ const PROFILE_TEXT_LIMITS = [
   ['pushToken', pushToken.unwrap().maxLength],
 ];
 
-/** Returns `length` code points. Few enough are emoji for a dump to fit in a 1 MiB document. */
+/** Returns `length` UTF-16 units. Few enough are emoji for a dump to fit in a 1 MiB document. */
 function buildEmojiText(length) {
-  const emojiCount = Math.min(length, 5_000);
-  return EMOJI.repeat(emojiCount) + 'a'.repeat(length - emojiCount);
+  const emojiCount = Math.min(Math.floor(length / 2), 5_000);
+  return EMOJI.repeat(emojiCount) + 'a'.repeat(length - emojiCount * 2);
 }
 
 setUpRules();
@@ -115,8 +115,8 @@ test.each([
   ['combining marks', 'e\u0301'],
   ['flags', '🇮🇪'],
   ['line breaks', `\n${EMOJI}`],
-])('accepts %s at a limit', async (_, twoCodePoints) => {
-  const trigger = twoCodePoints.repeat(MAX_TRIGGER_LENGTH / 2);
+])('accepts %s at a limit', async (_, sample) => {
+  const trigger = sample.repeat(MAX_TRIGGER_LENGTH / sample.length).padEnd(MAX_TRIGGER_LENGTH, 'a');
   await assertSucceeds(createRecord('hijacks', { trigger }));
 });
 
