@@ -28,6 +28,11 @@ export function parseLocalDateTime(localDate: string, localTime = '12:00'): Date
   return new Date(year, month - 1, day, hour, minute);
 }
 
+/** Returns `localTime` on a fixed date, because a clock change today could skip that time. */
+export function parseLocalTime(localTime: string): Date {
+  return parseLocalDateTime('2025-01-15', localTime);
+}
+
 /** Returns the number of days from 1970-01-01 to `localDate`. */
 export function toDayNumber(localDate: string): number {
   return Date.parse(localDate) / DAY_MS;

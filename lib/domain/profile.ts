@@ -6,6 +6,7 @@ import {
   createRequiredTextSchema,
   idSchema,
   localTimeSchema,
+  SLOTS,
   timestampSchema,
   type Slot,
 } from './fields';
@@ -65,4 +66,8 @@ export function buildAssignmentChanges(
     [`${slot}RitualId`]: ritualId,
     assignments: addAssignment(profile.assignments, slot, ritualId, now),
   };
+}
+
+export function listAssignedSlots(profile: Profile, ritualId: string): Slot[] {
+  return SLOTS.filter((slot) => profile[`${slot}RitualId`] === ritualId);
 }

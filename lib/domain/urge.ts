@@ -11,4 +11,7 @@ export const urgeSchema = recordBaseSchema.extend({
   trigger: createOptionalTextSchema(MAX_TRIGGER_LENGTH),
 });
 
+export const urgeFormSchema = urgeSchema.pick({ trigger: true });
+
+export type UrgeFormValues = z.infer<typeof urgeFormSchema>;
 export type Urge = z.infer<typeof urgeSchema>;
