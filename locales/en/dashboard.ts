@@ -1,0 +1,32 @@
+export const dashboard = {
+  title: 'dashboard',
+  streaks: { current: 'Current streak', best: 'Best' },
+  streakSummaries: { current: 'Current streak: {{count}}', best: 'Best streak: {{count}}' },
+  consistency: 'Consistency',
+  consistencySummary: 'Consistency over {{dayCount}} days: {{value}}',
+  unlockHistory: 'Unlock history',
+  rituals: {
+    title: 'Rituals · {{dayCount}} days',
+    point: '{{date}}: {{count}} done',
+    summary: 'Rituals per day: {{count}} done in the last {{dayCount}} days',
+  },
+  hijacks: {
+    title: 'Hijacks per week',
+    thisWeek: 'This week',
+    week: 'Week of {{date}}',
+    point: '{{week}}: {{count}}',
+    summary: 'Hijacks per week, oldest first: {{counts}}',
+  },
+  triggers: {
+    title: 'Top triggers · {{dayCount}} days',
+    empty: 'No hijacks in this stretch. When one happens, log it, and its trigger shows here.',
+    link: 'See and merge triggers',
+  },
+  reports: 'Past reports',
+  reportCount_zero: 'None yet',
+  reportCount_one: '{{count}} report',
+  reportCount_other: '{{count}} reports',
+  plans: 'If-then plans',
+  urgeCount_one: '{{count}} urge resisted in {{dayCount}} days',
+  urgeCount_other: '{{count}} urges resisted in {{dayCount}} days',
+};

@@ -1,0 +1,25 @@
+export const rituals = {
+  groups: { morning: 'Morning', evening: 'Evening', any: 'Any time' },
+  slotRitual: { morning: 'Morning ritual', evening: 'Evening ritual' },
+  choose: { morning: 'Choose a morning ritual', evening: 'Choose an evening ritual' },
+  chooseHint: { morning: 'Get there before the Shadow does', evening: 'End the day on purpose' },
+  minutes: '{{count}}\u00a0min',
+  customTagline_one: 'Your own · {{count}} step',
+  customTagline_other: 'Your own · {{count}} steps',
+  unknownTitle: 'Your ritual',
+  completion: {
+    date: 'Day',
+    moodBefore: 'Mood before',
+    moodAfter: 'Mood after',
+    moodRequired: 'Pick a number from 1 to 5.',
+    note: 'Note',
+    notePlaceholder: 'Anything worth remembering?',
+    streak_one: 'Logged. Streak: {{count}} day.',
+    streak_other: 'Logged. Streak: {{count}} days.',
+    left: {
+      morning: 'Your morning ritual is left today.',
+      evening: 'Your evening ritual is left today.',
+      both: 'Both rituals are left today.',
+    },
+  },
+};

@@ -1,0 +1,15 @@
+export const urge = {
+  title: 'give it one minute',
+  outcomeTitle: 'how did it go?',
+  skip: 'Skip the pause',
+  guidance: 'An urge rises, peaks and falls. You don’t have to fight it, only outlast it.',
+  triggerQuestion: 'What set it off?',
+  yourPlan: 'Your plan',
+  shadow: 'Your Shadow, in your words',
+  passed: 'It passed',
+  gotMe: 'It got me',
+  logged: 'You outlasted it. That’s in your Log.',
+  resisted: 'Urge resisted',
+  entryTitle: 'an urge that passed',
+  trigger: 'Trigger · optional',
+};

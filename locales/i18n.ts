@@ -1,0 +1,14 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+
+void createInstance()
+  .use(initReactI18next)
+  .init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React Native renders text as text, so HTML escaping would corrupt a member's words.
+    interpolation: { escapeValue: false },
+  });
