@@ -20,6 +20,8 @@ export interface SyncState {
   isSyncing: boolean;
   /** Whether the latest attempt was interrupted by a network or storage error. */
   hasFailed: boolean;
+  /** Whether the latest attempt failed or left refused writes in the queue. */
+  needsRetry: boolean;
   /** Queued records, plus one if the profile has queued fields. */
   pendingCount: number;
   /** Whether the server has answered a profile read, so that a null profile means a new account. */
@@ -61,6 +63,7 @@ export function createSyncStore({
   const state = createStore<SyncState>(() => ({
     isSyncing: false,
     hasFailed: false,
+    needsRetry: false,
     pendingCount: 0,
     isProfileChecked: false,
     download: null,
@@ -141,6 +144,7 @@ export function createSyncStore({
     // A save made during the attempt has its own upload scheduled, and is not a failure.
     const hasUnscheduledWrites = updatePendingCount() > 0 && !uploadTimer.isScheduled();
     const needsRetry = hasFailed || hasUnscheduledWrites;
+    state.setState({ needsRetry });
     failureCount = needsRetry ? failureCount + 1 : 0;
     if (needsRetry) retryTimer.schedule(computeRetryDelayMs(failureCount));
   }
