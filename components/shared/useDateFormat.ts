@@ -1,0 +1,64 @@
+import { format } from 'date-fns/format';
+import { useCalendars } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+
+import {
+  countDaysBetween,
+  parseLocalDateTime,
+  parseLocalTime,
+  toLocalDate,
+  toLocalTime,
+} from '@/lib/domain/localDate';
+import { useToday } from '@/lib/stores/clock';
+
+const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
+
+/** Dates outside the current year also show their year. */
+interface DateFormat {
+  /** 0 for Sunday to 6 for Saturday. */
+  firstWeekdayIndex: number;
+  /** "21:00" or "9:00 PM". */
+  formatTime: (localTime: string) => string;
+  /** "9 Jan". */
+  formatShortDate: (localDate: string) => string;
+  /** "Saturday 9 January". */
+  formatLongDate: (localDate: string) => string;
+  /** "Yesterday", "Today" or "Tomorrow"; otherwise `formatOther`, by default the short date. */
+  formatRelativeDate: (localDate: string, formatOther?: (localDate: string) => string) => string;
+  /** "Yesterday, 21:00". */
+  formatDateTime: (localDate: string, localTime: string) => string;
+  /** Like `formatDateTime`, for epoch milliseconds in the device's time zone. */
+  formatTimestamp: (timestamp: number) => string;
+}
+
+/** Returns formatters that follow the device's 12/24-hour clock and first weekday. */
+export function useDateFormat(): DateFormat {
+  const { t } = useTranslation();
+  const [{ uses24hourClock, firstWeekday }] = useCalendars();
+  const today = useToday();
+
+  function formatDate(localDate: string, pattern: string): string {
+    const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+    return format(parseLocalDateTime(localDate), isCurrentYear ? pattern : `${pattern} yyyy`);
+  }
+
+  const dateFormat: DateFormat = {
+    firstWeekdayIndex: (firstWeekday ?? 1) - 1,
+    formatTime: (localTime) =>
+      format(parseLocalTime(localTime), uses24hourClock ? 'H:mm' : 'h:mm a'),
+    formatShortDate: (localDate) => formatDate(localDate, 'd MMM'),
+    formatLongDate: (localDate) => formatDate(localDate, 'EEEE d MMMM'),
+    formatRelativeDate(localDate, formatOther = dateFormat.formatShortDate) {
+      const key = RELATIVE_DAY_KEYS[countDaysBetween(today, localDate) + 1];
+      return key ? t(key) : formatOther(localDate);
+    },
+    formatDateTime: (localDate, localTime) =>
+      t('common.dateTime', {
+        date: dateFormat.formatRelativeDate(localDate),
+        time: dateFormat.formatTime(localTime),
+      }),
+    formatTimestamp: (timestamp) =>
+      dateFormat.formatDateTime(toLocalDate(new Date(timestamp)), toLocalTime(new Date(timestamp))),
+  };
+  return dateFormat;
+}
