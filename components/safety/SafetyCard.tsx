@@ -1,0 +1,32 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { IconButton } from '@/components/shared/IconButton';
+import { useAnnouncement } from '@/components/shared/useAnnouncement';
+import { containsSelfHarmPhrase } from '@/lib/domain/safety';
+
+import { CrisisContactButtons } from './CrisisContacts';
+
+/** Offers crisis contacts while `text` contains a self-harm phrase. It never blocks anything. */
+export function SafetyCard({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isDismissed, setIsDismissed] = useState(false);
+  const deferredText = useDeferredValue(text);
+  const hasPhrase = useMemo(() => containsSelfHarmPhrase(deferredText), [deferredText]);
+  const isVisible = hasPhrase && !isDismissed;
+  useAnnouncement(isVisible ? t('safety.cardMessage') : undefined);
+
+  if (!isVisible) return null;
+  return (
+    <Card tone="insight">
+      <View className="flex-row items-start gap-2">
+        <AppText className="flex-1">{t('safety.cardMessage')}</AppText>
+        <IconButton icon="close" label={t('safety.dismiss')} onPress={() => setIsDismissed(true)} />
+      </View>
+      <CrisisContactButtons />
+    </Card>
+  );
+}
