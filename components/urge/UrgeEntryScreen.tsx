@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SuggestedTextField } from '@/components/hijack/SuggestedTextField';
+import { useHijackSuggestions } from '@/components/hijack/useHijackSuggestions';
+import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { RecordLoader } from '@/components/shared/RecordLoader';
+import { useDateFormat } from '@/components/shared/useDateFormat';
+import { MAX_TRIGGER_LENGTH } from '@/lib/domain/hijack';
+import { urgeFormSchema, type Urge, type UrgeFormValues } from '@/lib/domain/urge';
+import { useStores } from '@/lib/stores/hooks';
+
+function UrgeForm({ urge }: { urge: Urge }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormat();
+  const { urges } = useStores().journal;
+  const suggestions = useHijackSuggestions();
+  const form = useForm<UrgeFormValues>({
+    resolver: zodResolver(urgeFormSchema),
+    defaultValues: { trigger: urge.trigger },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('urge.entryTitle')}
+      description={formatDateTime(urge.localDate, urge.localTime)}
+      tone="success"
+      onSave={(values) => urges.save({ ...urge, ...values })}
+      onDelete={() => urges.remove(urge.id)}
+    >
+      <SuggestedTextField
+        control={form.control}
+        name="trigger"
+        label={t('urge.trigger')}
+        placeholder={t('hijack.triggerPlaceholder')}
+        lengthLimit={MAX_TRIGGER_LENGTH}
+        suggestions={suggestions.triggers}
+        autoCapitalize="none"
+        tone="success"
+      />
+      <FormSafetyCard control={form.control} />
+    </FormScreen>
+  );
+}
+
+export function UrgeEntryScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <RecordLoader collectionName="urges" id={id}>
+      {(urge) => <UrgeForm urge={urge} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { BreathCircle } from '@/components/shared/BreathCircle';
+import { Button } from '@/components/shared/Button';
+import { formatDuration } from '@/components/shared/formatDuration';
+import { playSuccessHaptic } from '@/components/shared/haptics';
+import { returnToToday } from '@/components/shared/navigation';
+import { NavigationHeader, PageTitle } from '@/components/shared/NavigationHeader';
+import { Screen } from '@/components/shared/Screen';
+import { Section } from '@/components/shared/Section';
+import { useToast } from '@/components/shared/Toast';
+import { useAction } from '@/components/shared/useAction';
+import { useAnnouncement } from '@/components/shared/useAnnouncement';
+import { toOccurrence } from '@/lib/domain/occurrence';
+import { getPauseBreathAt, PAUSE_DURATION_SEC } from '@/lib/domain/urgePause';
+import { useNewRecordId, useProfile, useStores } from '@/lib/stores/hooks';
+
+import { TriggerPicker } from './TriggerPicker';
+import { usePauseTimer } from './usePauseTimer';
+
+const PACER_DIAMETER = 230;
+
+export function UrgeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { urges } = useStores().journal;
+  const { shadowDescription } = useProfile();
+  const showToast = useToast();
+  const id = useNewRecordId();
+  const { elapsedSec, isOver, skipPause } = usePauseTimer();
+  const [trigger, setTrigger] = useState('');
+  const breath = getPauseBreathAt(elapsedSec);
+  useAnnouncement(breath ? t(`walkthrough.breath.${breath.kind}`) : t('urge.outcomeTitle'));
+
+  const saving = useAction(async () => {
+    await urges.save({ ...toOccurrence(new Date()), id, trigger });
+    playSuccessHaptic();
+    showToast(t('urge.logged'));
+    returnToToday();
+  });
+
+  const countdown = !isOver && (
+    <AppText role="timer" color="textSecondary" style={{ fontVariant: ['tabular-nums'] }}>
+      {formatDuration(PAUSE_DURATION_SEC - elapsedSec)}
+    </AppText>
+  );
+  const footer = isOver ? (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Button
+        variant="secondary"
+        label={t('urge.gotMe')}
+        className="grow"
+        onPress={() => router.replace({ pathname: '/hijack', params: { trigger } })}
+      />
+      <Button label={t('urge.passed')} className="grow" onPress={saving.run} />
+    </View>
+  ) : (
+    <Button variant="secondary" label={t('urge.skip')} onPress={skipPause} />
+  );
+
+  return (
+    <Screen
+      tone="insight"
+      header={<NavigationHeader icon="close" onClose={returnToToday} trailing={countdown} />}
+      footer={footer}
+    >
+      <PageTitle title={isOver ? t('urge.outcomeTitle') : t('urge.title')} />
+      <BreathCircle
+        breath={breath}
+        positionSec={elapsedSec}
+        isRunning={!isOver}
+        maxDiameter={PACER_DIAMETER}
+      />
+      <TriggerPicker trigger={trigger} onChange={setTrigger} />
+      {shadowDescription === null ? (
+        <AppText color="textSecondary" className="text-center">
+          {t('urge.guidance')}
+        </AppText>
+      ) : (
+        <Section title={t('urge.shadow')}>
+          <AppText color="textSecondary">{shadowDescription}</AppText>
+        </Section>
+      )}
+    </Screen>
+  );
+}
