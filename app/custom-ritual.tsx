@@ -1,0 +1,1 @@
+export { CustomRitualScreen as default } from '@/components/library/CustomRitualScreen';

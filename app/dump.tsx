@@ -1,0 +1,1 @@
+export { DumpScreen as default } from '@/components/dump/DumpScreen';

@@ -1,0 +1,1 @@
+export { HijackScreen as default } from '@/components/hijack/HijackScreen';

@@ -1,0 +1,1 @@
+export { CitedEntriesScreen as default } from '@/components/insights/CitedEntriesScreen';

@@ -1,0 +1,1 @@
+export { RitualDetailScreen as default } from '@/components/library/RitualDetailScreen';

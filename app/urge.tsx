@@ -1,0 +1,1 @@
+export { UrgeScreen as default } from '@/components/urge/UrgeScreen';

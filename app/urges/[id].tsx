@@ -1,0 +1,1 @@
+export { UrgeEntryScreen as default } from '@/components/urge/UrgeEntryScreen';
