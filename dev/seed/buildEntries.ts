@@ -1,5 +1,6 @@
 /** Entries depend only on their age in days, so a history looks the same on any date. */
 
+import { range } from 'es-toolkit/math';
 
 import { createRandom, drawIndex, drawItem } from '@/functions/src/analysis/random';
 import type { JournalEntries } from '@/functions/src/analysis/selectEntries';
@@ -8,7 +9,6 @@ import { SLOTS } from '@/lib/domain/fields';
 import type { Hijack } from '@/lib/domain/hijack';
 import { buildRecordId, type RecordBase } from '@/lib/domain/record';
 import { getRitualLogId, type RitualLog } from '@/lib/domain/ritualLog';
-import { range } from 'es-toolkit/math';
 
 import { DUMP_TEXTS, HIJACK_TEMPLATES, RITUAL_NOTES, type HijackTemplate } from './journalTexts';
 import { getOccurrence, type SeedContext } from './seedCalendar';

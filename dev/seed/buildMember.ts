@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 
 import { analyzePatterns } from '@/functions/src/analysis/analyzePatterns';
 import { buildReport } from '@/functions/src/analysis/buildReport';
@@ -11,7 +12,6 @@ import { DEFAULT_REMINDER_TIMES, type Profile, type ProfileFields } from '@/lib/
 import { buildRecordId } from '@/lib/domain/record';
 import type { Report } from '@/lib/domain/report';
 import type { Urge } from '@/lib/domain/urge';
-import { mapValues } from 'es-toolkit/object';
 
 import { buildEntries, PLAN_DAYS_AGO, RITUAL_IDS, selectEntriesUntil } from './buildEntries';
 import { PLAN_TEXT, SHADOW_DESCRIPTION } from './journalTexts';

@@ -1,6 +1,6 @@
-import { toOccurrence, type Occurrence } from '@/lib/domain/occurrence';
 import { TZDate } from '@date-fns/tz';
 
+import { toOccurrence, type Occurrence } from '@/lib/domain/occurrence';
 
 export interface SeedContext {
   userId: string;
