@@ -1,53 +1,41 @@
-import { HARMLESS_IDIOMS } from './safetyIdioms';
-import { SELF_HARM_KEYWORD_GROUPS } from './safetyKeywords';
-import { SELF_HARM_PHRASE_GROUPS } from './safetyPhrases';
-import { SPELLING_VARIANTS } from './safetySpellings';
+import { ACTION_RULES, OVERRIDE_RULES } from './safetyActionRules';
+import { IDEATION_RULES } from './safetyIdeationRules';
+import { IDIOM_RULES } from './safetyIdioms';
+import { compileRules } from './safetyMatcher';
+import { createSpellingNormalizer } from './safetySpelling';
+import { tokenizeText, type Token } from './safetyTokenizer';
 
-const APOSTROPHE_PATTERN = /['‘’‛`´ʼ′＇]/g;
-const ACCENT_OR_ZERO_WIDTH_PATTERN = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g;
-const ELONGATION_PATTERN = /([a-z])\1{2,}/g;
-const WORD_SEPARATOR_PATTERN = /[ \t"“”*_-]+/g;
-const CLAUSE_SEPARATOR_PATTERN = / ?[^a-z0-9 ][^a-z0-9]*/g;
-
-/** Returns a pattern that matches `source` as whole words and captures nothing. */
-function compileWordPattern(source: string, flags: string): RegExp {
-  const alternatives = source.replace(/\((?!\?)/g, '(?:');
-  return new RegExp(`\\b(?=\\w)(?:${alternatives})\\b`, flags);
-}
-
-const spellingRules = Object.entries(SPELLING_VARIANTS).map(([spelling, variants]) => ({
-  spelling,
-  pattern: compileWordPattern(variants, 'g'),
-}));
-
-// A phrase may span clauses, but an idiom may not, so the next clause never excuses a statement.
-const idiomPattern = compileWordPattern(HARMLESS_IDIOMS.join('|'), 'gm');
-const phrasePatterns = [...SELF_HARM_PHRASE_GROUPS, ...SELF_HARM_KEYWORD_GROUPS].map((phrases) =>
-  compileWordPattern(phrases.join('|').replaceAll(' ', '\\s'), 'm'),
+const overrideMatcher = compileRules(OVERRIDE_RULES);
+const idiomMatcher = compileRules(IDIOM_RULES);
+const statementMatcher = compileRules([...IDEATION_RULES, ...ACTION_RULES]);
+const normalizeSpelling = createSpellingNormalizer(
+  new Set(
+    [overrideMatcher, idiomMatcher, statementMatcher].flatMap(({ vocabulary }) => vocabulary),
+  ),
 );
 
-/** Returns lower-case words in standard spelling, separated by spaces, one clause per line. */
-function normalizeText(text: string): string {
-  const foldedText = text
-    .replace(APOSTROPHE_PATTERN, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENT_OR_ZERO_WIDTH_PATTERN, '')
-    .replace(ELONGATION_PATTERN, '$1')
-    .replaceAll('$', 's')
-    .replaceAll(' - ', '\n');
-  return spellingRules
-    .reduce((result, { pattern, spelling }) => result.replace(pattern, spelling), foldedText)
-    .replace(WORD_SEPARATOR_PATTERN, ' ')
-    .replace(CLAUSE_SEPARATOR_PATTERN, '\n')
-    .trim();
+/** Blanks the tokens of each idiom. An idiom that spans two clauses is ignored. */
+function maskIdioms(tokens: Token[]): Token[] {
+  const maskedTokens = new Set(
+    idiomMatcher
+      .findMatches(tokens)
+      .map(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex))
+      .filter((idiomTokens) => !idiomTokens.slice(0, -1).some((token) => token.endsClause))
+      .flat(),
+  );
+  return tokens.map((token) =>
+    maskedTokens.has(token) ? { ...token, word: '', stem: '' } : token,
+  );
 }
 
 /**
- * Returns whether `text` holds a phrase from the fixed list. An idiom exempts only its own words,
+ * Returns whether `text` matches a rule of the fixed list. An idiom exempts only its own words,
  * so a statement elsewhere in `text` still matches. Runs in time linear in the length of `text`.
  */
 export function containsSelfHarmPhrase(text: string): boolean {
-  const textWithoutIdioms = normalizeText(text).replace(idiomPattern, '_');
-  return phrasePatterns.some((pattern) => pattern.test(textWithoutIdioms));
+  const tokens = tokenizeText(text, normalizeSpelling);
+  return (
+    overrideMatcher.findMatches(tokens).length > 0 ||
+    statementMatcher.findMatches(maskIdioms(tokens)).length > 0
+  );
 }
