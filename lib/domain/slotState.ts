@@ -13,12 +13,21 @@ export interface SlotHistory {
   doneDates: Record<Slot, ReadonlySet<string>>;
 }
 
+const doneDatesByLogs = new WeakMap<readonly SlotLog[], SlotHistory['doneDates']>();
+
+function indexDoneDates(ritualLogs: readonly SlotLog[]): SlotHistory['doneDates'] {
+  const doneDates = { morning: new Set<string>(), evening: new Set<string>() };
+  for (const log of ritualLogs) doneDates[log.slot].add(log.localDate);
+  return doneDates;
+}
+
+/** Callers that pass the same `ritualLogs` array share one index, so it must not be mutated. */
 export function buildSlotHistory(
   ritualLogs: readonly SlotLog[],
   assignments: readonly Assignment[],
 ): SlotHistory {
-  const doneDates = { morning: new Set<string>(), evening: new Set<string>() };
-  for (const log of ritualLogs) doneDates[log.slot].add(log.localDate);
+  const doneDates = doneDatesByLogs.get(ritualLogs) ?? indexDoneDates(ritualLogs);
+  doneDatesByLogs.set(ritualLogs, doneDates);
   return { assignments, doneDates };
 }
 

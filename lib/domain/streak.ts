@@ -1,6 +1,9 @@
+import { sortBy } from 'es-toolkit/array';
+
 import type { Assignment } from './assignments';
+import type { Slot } from './fields';
 import { toDayNumber } from './localDate';
-import { buildSlotHistory, isSlotOutstanding, type SlotHistory, type SlotLog } from './slotState';
+import type { SlotLog } from './slotState';
 
 export interface StreakInput {
   ritualLogs: readonly SlotLog[];
@@ -13,17 +16,38 @@ export interface Streak {
   best: number;
 }
 
-/** Returns, ascending, the dates up to `today` that have a log and no outstanding slot. */
-function listCompleteDates(history: SlotHistory, today: string): string[] {
-  const loggedDates = new Set([...history.doneDates.morning, ...history.doneDates.evening]);
-  return [...loggedDates]
-    .filter(
-      (localDate) =>
-        localDate <= today &&
-        !isSlotOutstanding(history, 'morning', localDate) &&
-        !isSlotOutstanding(history, 'evening', localDate),
-    )
-    .sort();
+function indexDoneSlotsByDate(ritualLogs: readonly SlotLog[]): Map<string, Slot | 'both'> {
+  const doneSlotsByDate = new Map<string, Slot | 'both'>();
+  for (const { localDate, slot } of ritualLogs) {
+    const doneSlots = doneSlotsByDate.get(localDate) ?? slot;
+    doneSlotsByDate.set(localDate, doneSlots === slot ? slot : 'both');
+  }
+  return doneSlotsByDate;
+}
+
+/**
+ * Returns, ascending, the dates up to `today` that have a log and no outstanding slot. It walks
+ * dates and `assignments` together, because both grow with the history.
+ */
+function listCompleteDates({ ritualLogs, assignments, today }: StreakInput): string[] {
+  const doneSlotsByDate = indexDoneSlotsByDate(ritualLogs);
+  const upcomingAssignments = sortBy(assignments, ['fromDate']).reverse();
+  const isAssigned = { morning: false, evening: false };
+  const completeDates: string[] = [];
+  let nextAssignment = upcomingAssignments.pop();
+  for (const localDate of [...doneSlotsByDate.keys()].sort()) {
+    if (localDate > today) break;
+    while (nextAssignment && nextAssignment.fromDate <= localDate) {
+      isAssigned[nextAssignment.slot] = nextAssignment.ritualId !== null;
+      nextAssignment = upcomingAssignments.pop();
+    }
+    const doneSlots = doneSlotsByDate.get(localDate);
+    const hasOutstandingSlot =
+      (doneSlots === 'morning' && isAssigned.evening) ||
+      (doneSlots === 'evening' && isAssigned.morning);
+    if (!hasOutstandingSlot) completeDates.push(localDate);
+  }
+  return completeDates;
 }
 
 /**
@@ -34,7 +58,7 @@ export function computeStreak({ ritualLogs, assignments, today }: StreakInput): 
   let best = 0;
   let runLength = 0;
   let lastDayNumber = -Infinity;
-  for (const localDate of listCompleteDates(buildSlotHistory(ritualLogs, assignments), today)) {
+  for (const localDate of listCompleteDates({ ritualLogs, assignments, today })) {
     const dayNumber = toDayNumber(localDate);
     runLength = dayNumber === lastDayNumber + 1 ? runLength + 1 : 1;
     best = Math.max(best, runLength);
