@@ -21,7 +21,9 @@ import { UPLOAD_DELAY_MS, type StoreContext } from './storeContext';
 /** Autosave stores a dump every 3 seconds; its upload is less frequent. */
 export const DUMP_UPLOAD_DELAY_MS = 15_000;
 
+/** Read it with `selectRecords` or `selectRecord`. Every change creates a new state object. */
 export interface CollectionState<T> {
+  /** Updated in place, because a copy per write makes a download or flush quadratic in months. */
   recordsByMonth: Record<string, T[]>;
 }
 
@@ -40,7 +42,9 @@ const recordsByState = new WeakMap<CollectionState<unknown>, unknown[]>();
 
 /** Returns all loaded records, unordered. The array is the same object until `state` changes. */
 export function selectRecords<T>(state: CollectionState<T>): T[] {
-  const records = recordsByState.get(state) ?? Object.values(state.recordsByMonth).flat();
+  // `concat` copies each month as a block, whereas `flat` inspects every record.
+  const records =
+    recordsByState.get(state) ?? new Array<T>().concat(...Object.values(state.recordsByMonth));
   recordsByState.set(state, records);
   return records as T[];
 }
@@ -50,6 +54,10 @@ export function selectRecord<T extends RecordBase>(
   id: string,
 ): T | undefined {
   return state.recordsByMonth[getMonth(id)]?.find((record) => record.id === id);
+}
+
+function hasSameRecords<T>(first: T[], second: T[]): boolean {
+  return first.length === second.length && first.every((record, index) => record === second[index]);
 }
 
 export function createCollectionStore<Name extends CollectionName>(
@@ -62,11 +70,24 @@ export function createCollectionStore<Name extends CollectionName>(
     return entry && !isTombstone(entry.document) ? (entry.document as StoredRecord) : undefined;
   }
 
-  const state = createStore<CollectionState<StoredRecord>>(() => ({ recordsByMonth: {} }));
-  const local = createLocalCollection(memberStorage, name, (month, entries) => {
+  const recordsByMonth: Record<string, StoredRecord[]> = {};
+  const state = createStore<CollectionState<StoredRecord>>(() => ({ recordsByMonth }));
+  const local = createLocalCollection(memberStorage, name, setMonthRecords, publishChanges);
+  let hasUnpublishedChanges = false;
+
+  /** Ignores a write that changed only the queue, so that an upload makes no screen recompute. */
+  function setMonthRecords(month: string, entries: LocalEntry[]): void {
     const records = entries.map(toRecord).filter((record) => record !== undefined);
-    state.setState({ recordsByMonth: { ...state.getState().recordsByMonth, [month]: records } });
-  });
+    if (hasSameRecords(records, recordsByMonth[month] ?? [])) return;
+    recordsByMonth[month] = records;
+    hasUnpublishedChanges = true;
+  }
+
+  function publishChanges(): void {
+    if (!hasUnpublishedChanges) return;
+    hasUnpublishedChanges = false;
+    state.setState({ recordsByMonth });
+  }
 
   /** Returns the sync fields of the document that replaces `previous`. They override a draft's. */
   function buildSyncFields(previous: RecordBase | undefined): Omit<Tombstone, 'id' | 'deleted'> {

@@ -53,12 +53,11 @@ export function createLoadingStore({
   /** Reads every readable key, skipping deferred months before `firstMonth`; rejects if one fails. */
   async function readKeys(firstMonth: string): Promise<void> {
     const storageNames = await memberStorage.listNames();
-    const monthReads = collections.flatMap((collection) =>
-      collection
-        .listMonths(storageNames)
-        .filter((month) => month >= firstMonth || !DEFERRED_COLLECTIONS.includes(collection.name))
-        .map(collection.loadMonth),
-    );
+    const monthReads = collections.map((collection) => {
+      const isDeferred = DEFERRED_COLLECTIONS.includes(collection.name);
+      const months = collection.listMonths(storageNames);
+      return collection.loadMonths(months.filter((month) => !isDeferred || month >= firstMonth));
+    });
     await waitForAll([profile.local.read(), ...monthReads]);
   }
 

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { z } from 'zod';
 
 import type { CollectionName } from '@/lib/domain/collections';
@@ -28,6 +29,8 @@ export interface LocalCollection {
   /** Returns the months that `storageNames` holds for this collection. */
   listMonths(storageNames: string[]): string[];
   loadMonth(month: string): Promise<unknown>;
+  /** Reads `months` as one batch. Rejects if a read fails, once the other months are loaded. */
+  loadMonths(months: string[]): Promise<void>;
   /** Applies `updates` with one storage write per affected month. */
   updateEntries(updates: EntryUpdate[]): Promise<void>;
   /** Returns the queued documents of the loaded months. */
@@ -51,10 +54,15 @@ function applyUpdates(entries: LocalEntry[], updates: EntryUpdate[]): LocalEntry
   return hasChanges ? [...entriesById.values()] : entries;
 }
 
+/**
+ * `onMonthChange` receives each month that is read or written. `onBatchEnd` follows each write, but
+ * only the last read of a batch, so that loading the history notifies a screen once.
+ */
 export function createLocalCollection(
   memberStorage: MemberStorage,
   name: CollectionName,
   onMonthChange: (month: string, entries: LocalEntry[]) => void,
+  onBatchEnd: () => void = noop,
 ): LocalCollection {
   const namePrefix = `${name}/`;
   const valuesByMonth = new Map<string, StoredValue<LocalEntry[]>>();
@@ -63,17 +71,33 @@ export function createLocalCollection(
   function getMonthValue(month: string): StoredValue<LocalEntry[]> {
     const existingValue = valuesByMonth.get(month);
     if (existingValue) return existingValue;
+    let isLoaded = false;
     const value = memberStorage.createValue(namePrefix + month, {
       schema: monthSchema,
       initialValue: [],
       onChange(entries) {
         const pendingEntries = entries.filter((entry) => entry.isPending);
-        pendingEntriesByMonth.set(month, pendingEntries);
+        if (pendingEntries.length > 0) pendingEntriesByMonth.set(month, pendingEntries);
+        else pendingEntriesByMonth.delete(month);
         onMonthChange(month, entries);
+        if (isLoaded) onBatchEnd();
+        isLoaded = true;
       },
     });
     valuesByMonth.set(month, value);
     return value;
+  }
+
+  function loadMonths(months: string[]): Promise<void> {
+    return waitForAll(months.map((month) => getMonthValue(month).read())).finally(onBatchEnd);
+  }
+
+  function updateMonth(month: string, updates: EntryUpdate[]): Promise<void> {
+    return getMonthValue(month).update((entries) => {
+      // `entries` may just have been read, and a dump draft must adopt them before it is written.
+      onBatchEnd();
+      return applyUpdates(entries, updates);
+    });
   }
 
   function listPendingEntries(): LocalEntry[] {
@@ -86,12 +110,13 @@ export function createLocalCollection(
       storageNames
         .filter((storageName) => storageName.startsWith(namePrefix))
         .map((storageName) => storageName.slice(namePrefix.length)),
-    loadMonth: (month) => getMonthValue(month).read(),
+    loadMonth: (month) => loadMonths([month]),
+    loadMonths,
     async updateEntries(updates) {
       const updatesByMonth = groupBy(updates, (update) => getMonth(update.id));
       await waitForAll(
         Object.entries(updatesByMonth).map(([month, monthUpdates]) =>
-          getMonthValue(month).update((entries) => applyUpdates(entries, monthUpdates)),
+          updateMonth(month, monthUpdates),
         ),
       );
     },
