@@ -51,10 +51,12 @@ interface Replacement {
   requestedAt: number;
 }
 
-function toContent(dump: Dump | undefined): DumpContent {
-  return dump
-    ? { ...applyStorageLimits(parseDumpHtml(dump.body)), mood: dump.mood }
-    : EMPTY_CONTENT;
+/** Reuses `parsedText` if it has the body of `dump`, so that an autosave parses nothing. */
+function toContent(dump: Dump | undefined, parsedText: DumpText | null = null): DumpContent {
+  if (!dump) return EMPTY_CONTENT;
+  const text =
+    parsedText?.body === dump.body ? parsedText : applyStorageLimits(parseDumpHtml(dump.body));
+  return { ...text, mood: dump.mood };
 }
 
 function isBlank(text: DumpText): boolean {
@@ -132,7 +134,7 @@ export function createDumpDraftStore({ dumps, localDate }: DumpDraftStoreOptions
     if (dump === storedDump) return;
     const base = storedContent;
     storedDump = dump;
-    storedContent = toContent(dump);
+    storedContent = toContent(dump, contentBeingWritten);
     const isOwnWrite = contentBeingWritten && isEquivalent(storedContent, contentBeingWritten);
     if (isOwnWrite || isEquivalent(storedContent, base)) return;
 
