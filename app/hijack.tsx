@@ -1,1 +1,1 @@
-export { HijackScreen as default } from '@/components/hijack/HijackScreen';
+export { NewHijackScreen as default } from '@/components/hijack/NewHijackScreen';

@@ -20,7 +20,7 @@ function LockedRange({ pointCount }: { pointCount: number }): ReactNode {
     <Pressable
       role="button"
       onPress={() => router.push('/paywall')}
-      className="mr-2 flex-row items-center justify-center gap-2 rounded-icon border border-dashed border-borderStrong px-2 active:opacity-75"
+      className="mr-2 min-h-11 flex-row items-center justify-center gap-2 rounded-icon border border-dashed border-borderStrong px-2 active:opacity-75"
       style={{ flex: pointCount }}
     >
       <Icon name="lock-closed-outline" color="textSecondary" size={15} />
@@ -64,14 +64,14 @@ export function ChartCard({
   const valueText = describePoint(visiblePoints[selectedIndex]);
 
   return (
-    <Card>
+    <Card isDense>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <SectionTitle title={title} />
         <AppText variant="caption" color="textSecondary">
           {valueText}
         </AppText>
       </View>
-      <View className="gap-1.5">
+      <View className="gap-1">
         <View className="flex-row">
           {lockedCount > 0 && <LockedRange pointCount={lockedCount} />}
           <View

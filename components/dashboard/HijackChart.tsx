@@ -11,7 +11,7 @@ import type { ChartPoint } from '@/lib/domain/dashboard';
 import { ChartCard, type VisiblePoint } from './ChartCard';
 import { BARE_CHART_OPTIONS } from './chartOptions';
 
-const PLOT_HEIGHT = 60;
+const PLOT_HEIGHT = 48;
 const LABEL_HEIGHT = 20;
 const POINT_RADIUS = 3;
 
@@ -39,6 +39,7 @@ function renderLine(counts: number[], width: number, selectedIndex: number): Rea
         color={COLORS.hijack}
         thickness={2}
         dataPointsRadius={POINT_RADIUS}
+        overflowBottom={POINT_RADIUS * 2}
         areaChart
         startFillColor={COLORS.hijack}
         endFillColor={COLORS.hijack}

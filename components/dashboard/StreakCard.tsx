@@ -38,7 +38,7 @@ export function StreakCard({
       : t('common.percent', { value: consistencyPercent });
 
   return (
-    <Card tone="insight" className="flex-row flex-wrap justify-around">
+    <Card isDense tone="insight" className="flex-row flex-wrap justify-around">
       {(['current', 'best'] as const).map((kind) => (
         <Statistic
           key={kind}

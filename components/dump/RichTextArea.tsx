@@ -19,7 +19,7 @@ function buildEditorStyle(): RichEditorProps['editorStyle'] {
     color: COLORS.textPrimary,
     caretColor: COLORS.dump,
     placeholderColor: COLORS.textTertiary,
-    contentCSSText: `padding: 4px ${PAGE_PADDING}px; font: ${fontSize}px/1.6 system-ui, sans-serif; overflow-wrap: anywhere;`,
+    contentCSSText: `padding: 4px ${PAGE_PADDING}px; font: ${fontSize}px/1.6 -apple-system, Helvetica, sans-serif; overflow-wrap: anywhere;`,
     cssText: `
       div, li, h2 { unicode-bidi: plaintext; }
       h2 { margin: 0.5em 0 0.2em; font-size: 1.35em; font-weight: 500; }
@@ -49,7 +49,10 @@ export function RichTextArea({
   const [editorStyle] = useState(buildEditorStyle);
   const [activeFormats, setActiveFormats] = useState<unknown[]>([]);
 
-  useEffect(() => editorRef.current?.registerToolbar(setActiveFormats), []);
+  // iOS ends a web view's process under memory pressure, which leaves it blank until remounted.
+  const [restartCount, setRestartCount] = useState(0);
+
+  useEffect(() => editorRef.current?.registerToolbar(setActiveFormats), [restartCount]);
 
   const replaceHtml = useEffectEvent(() => editorRef.current?.setContentHTML(html));
   useEffect(() => {
@@ -70,6 +73,7 @@ export function RichTextArea({
     <>
       <View className="flex-1">
         <services.RichEditor
+          key={restartCount}
           ref={editorRef}
           initialContentHTML={html}
           initialFocus
@@ -81,6 +85,7 @@ export function RichTextArea({
           editorStyle={editorStyle}
           editorInitializedCallback={labelTextArea}
           onChange={onChange}
+          onContentProcessDidTerminate={() => setRestartCount(restartCount + 1)}
         />
       </View>
       <FormatToolbar

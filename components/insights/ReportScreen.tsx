@@ -10,7 +10,7 @@ import { NavigationHeader, PageTitle } from '@/components/shared/NavigationHeade
 import { RecordLoader } from '@/components/shared/RecordLoader';
 import { Screen } from '@/components/shared/Screen';
 import { Section } from '@/components/shared/Section';
-import { REPORT_SECTIONS, type Report, type ReportSection } from '@/lib/domain/report';
+import type { Report, ReportSection } from '@/lib/domain/report';
 
 import { BlindSpotCard } from './BlindSpotCard';
 import { LoopCard } from './LoopCard';
@@ -19,6 +19,8 @@ import { RunAnalysisButton } from './RunAnalysisButton';
 import { SuggestionCard } from './SuggestionCard';
 import { TriggerFindings } from './TriggerFindings';
 import { useReportScope } from './useReportScope';
+
+const SECTION_ORDER: ReportSection[] = ['loops', 'blindSpots', 'triggers', 'ritualEffects'];
 
 function ReadyReport({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ function ReadyReport({ report }: { report: Report }): ReactNode {
     <Screen tone="insight" header={<NavigationHeader trailing={scope} />}>
       <PageTitle title={t('insights.reportTitle')} />
       <SuggestionCard report={report} />
-      {REPORT_SECTIONS.map((section) => (
+      {SECTION_ORDER.map((section) => (
         <Section key={section} title={t(`insights.sections.${section}`)}>
           {report[section].length > 0 ? (
             findings[section]

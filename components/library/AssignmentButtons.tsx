@@ -1,10 +1,10 @@
 import { union } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { AnyRitual } from '@/components/rituals/ritualDisplay';
 import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
 import { useToast } from '@/components/shared/Toast';
 import { useAction } from '@/components/shared/useAction';
 import type { Slot } from '@/lib/domain/fields';
@@ -30,7 +30,7 @@ export function AssignmentButtons({ ritual }: { ritual: AnyRitual }): ReactNode 
   }, t('common.changeFailed'));
 
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <ButtonRow>
       {union(listSuitableSlots(ritual.slot), assignedSlots).map((slot) => {
         const isAssigned = assignedSlots.includes(slot);
         return (
@@ -38,11 +38,10 @@ export function AssignmentButtons({ ritual }: { ritual: AnyRitual }): ReactNode 
             key={slot}
             variant={isAssigned ? 'secondary' : 'primary'}
             label={isAssigned ? t(`library.unassign.${slot}`) : t(`library.assign.${slot}`)}
-            className="max-w-full grow"
             onPress={() => toggle.run(slot)}
           />
         );
       })}
-    </View>
+    </ButtonRow>
   );
 }

@@ -50,7 +50,7 @@ export function EntryList({ entries, scrollResetKey, header, footer }: EntryList
   const renderRow = useCallback(({ item }: { item: FeedRow }) => {
     function openEntry({ kind, record }: FeedEntry): void {
       if (kind === 'ritualLog') setEditedLog(record);
-      if (kind === 'hijack') router.push(`/hijack?id=${record.id}`);
+      if (kind === 'hijack') router.push(`/hijacks/${record.id}`);
       if (kind === 'dump') router.push(`/dump?date=${record.localDate}`);
       if (kind === 'urge') router.push(`/urges/${record.id}`);
     }

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
 import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
+import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { DeleteButton } from '@/components/shared/DeleteButton';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { RowContent } from '@/components/shared/ListRow';
@@ -50,10 +51,11 @@ export function CompletionSheet({
   const completeRitual = useRitualCompletion();
   const backdateTarget = findBackdateTarget(useSlotHistory(), initialTarget, useToday());
   const [target, setTarget] = useState(initialTarget);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { slot } = target;
   const existingLog = useRecord('ritualLogs', getRitualLogId(target.localDate, slot));
 
-  const { control, handleSubmit } = useForm<RitualLogFormValues>({
+  const { control, handleSubmit, formState } = useForm<RitualLogFormValues>({
     resolver: zodResolver(ritualLogFormSchema),
     defaultValues: existingLog ?? { note: '' },
   });
@@ -66,8 +68,20 @@ export function CompletionSheet({
 
   const slotName = t(`rituals.slotRitual.${slot}`);
 
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        {...t('common.discard', { returnObjects: true })}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
   return (
-    <Sheet label={slotName} onClose={onClose}>
+    <Sheet
+      label={slotName}
+      onClose={formState.dirtyFields.note ? () => setIsConfirmingDiscard(true) : onClose}
+    >
       <RowContent
         icon={SLOT_ICONS[slot]}
         tone={slot}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,12 +10,20 @@ import { containsSelfHarmPhrase } from '@/lib/domain/safety';
 
 import { CrisisContactButtons } from './CrisisContacts';
 
+/** The check waits for a pause in typing, so that a long dump is not scanned on every keystroke. */
+const CHECK_DELAY_MS = 400;
+
 /** Offers crisis contacts while `text` contains a self-harm phrase. It never blocks anything. */
 export function SafetyCard({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
   const [isDismissed, setIsDismissed] = useState(false);
-  const deferredText = useDeferredValue(text);
-  const hasPhrase = useMemo(() => containsSelfHarmPhrase(deferredText), [deferredText]);
+  const [hasPhrase, setHasPhrase] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setHasPhrase(containsSelfHarmPhrase(text)), CHECK_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text]);
+
   const isVisible = hasPhrase && !isDismissed;
   useAnnouncement(isVisible ? t('safety.cardMessage') : undefined);
 

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { COLORS, type ColorName } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
+import { useIsCompact } from './useIsCompact';
+
+/** An upper bound on the width of a caption character, which aligns the value column. */
+const CHARACTER_WIDTH = 8.5;
 
 export interface Bar {
   label: string;
@@ -14,23 +18,34 @@ export interface Bar {
 
 /** Labelled horizontal bars on one scale that starts at zero. */
 export function BarList({ bars }: { bars: Bar[] }): ReactNode {
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
   const maxValue = Math.max(...bars.map((bar) => bar.value), Number.EPSILON);
+  const valueWidth =
+    Math.max(...bars.map((bar) => bar.valueText.length)) *
+    CHARACTER_WIDTH *
+    Math.min(fontScale, MAX_FONT_SCALE);
   return (
-    <View className="gap-3">
+    <View className="gap-1.5">
       {bars.map(({ label, value, valueText, tone }) => (
-        <View key={label} accessible className="gap-1.5">
-          <View className="flex-row items-end justify-between gap-3">
-            <AppText variant="caption" numberOfLines={2} className="flex-1">
-              {label}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {valueText}
-            </AppText>
+        <View key={label} accessible className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="caption" numberOfLines={2} className={isCompact ? 'w-full' : 'w-[42%]'}>
+            {label}
+          </AppText>
+          <View className="flex-1">
+            <View
+              className="h-1.5 min-w-1.5 rounded-full opacity-80"
+              style={{ width: `${(value / maxValue) * 100}%`, backgroundColor: COLORS[tone] }}
+            />
           </View>
-          <View
-            className="h-1.5 min-w-1.5 rounded-full opacity-80"
-            style={{ width: `${(value / maxValue) * 100}%`, backgroundColor: COLORS[tone] }}
-          />
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            className="text-right"
+            style={{ width: valueWidth }}
+          >
+            {valueText}
+          </AppText>
         </View>
       ))}
     </View>

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,10 +13,11 @@ import { getLungFillAt, type BreathPhase } from '@/lib/domain/walkthrough';
 
 import { AppText } from './AppText';
 
+const MIN_DIAMETER = 170;
 const MAX_DIAMETER = 290;
 /** The height that the rest of a screen needs; the circle shrinks to leave it. */
 const RESERVED_HEIGHT = 440;
-const EMPTY_SCALE = 0.76;
+const EMPTY_SCALE = 0.78;
 const RESTING_FILL = 0.6;
 /** The circle animates towards the fill of this much later, which smooths between position reports. */
 const LOOKAHEAD_SEC = 1;
@@ -38,7 +40,7 @@ export function BreathCircle({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const diameter = Math.min(maxDiameter, height - RESERVED_HEIGHT);
+  const diameter = clamp(height - RESERVED_HEIGHT, MIN_DIAMETER, maxDiameter);
 
   const targetSec = isRunning ? Math.floor(positionSec) + LOOKAHEAD_SEC : positionSec;
   const fill = breath ? getLungFillAt(breath, targetSec) : RESTING_FILL;
@@ -56,10 +58,14 @@ export function BreathCircle({
     >
       <Animated.View testID="breath-rings" style={[StyleSheet.absoluteFill, ringStyle]}>
         <View className="absolute inset-0 rounded-full border border-insight/10" />
-        <View className="absolute inset-[11%] rounded-full border border-insight/25 bg-insight/5" />
-        <View className="absolute inset-[22%] rounded-full border border-insight/50 bg-insight/15" />
+        <View className="absolute inset-[9%] rounded-full border border-insight/25 bg-insight/5" />
+        <View className="absolute inset-[18%] rounded-full border border-insight/50 bg-insight/15" />
       </Animated.View>
-      {breath && <AppText variant="lead">{t(`walkthrough.breath.${breath.kind}`)}</AppText>}
+      {breath && (
+        <AppText variant={diameter === MAX_DIAMETER ? 'lead' : 'body'}>
+          {t(`walkthrough.breath.${breath.kind}`)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -65,7 +65,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-full px-4 py-3 active:opacity-75 ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-full px-2 py-3 active:opacity-75 ${className}`}
       style={style}
     >
       {isBusy && <ActivityIndicator size="small" color={COLORS[labelColor]} aria-hidden />}

@@ -33,7 +33,7 @@ export function EmptyContent({ icon, tone, title, message, action }: EmptyConten
           </AppText>
         )}
       </View>
-      {action && <Button variant="secondary" className="min-w-40" {...action} />}
+      {action && <Button variant="secondary" className="min-w-44" {...action} />}
     </View>
   );
 }

@@ -58,7 +58,10 @@ export function Sheet({
 
   useEffect(() => {
     void KeyboardController.dismiss();
-    sheetRef.current?.present();
+    const sheet = sheetRef.current;
+    sheet?.present();
+    // Unlike the library's own close on unmount, `dismiss` cannot be interrupted by the keyboard.
+    return () => sheet?.dismiss();
   }, []);
 
   // The library also reports the dismissal that follows an unmount, when `sheetRef` is null.

@@ -32,7 +32,7 @@ function Toast({ message, kind }: ToastProps): ReactNode {
   const { icon, tone } = APPEARANCES[kind];
   useAnnouncement(message);
   return (
-    <View className="pointer-events-none absolute inset-x-4 mt-2" style={{ top: insets.top }}>
+    <View className="pointer-events-none absolute inset-x-4 mt-3" style={{ top: insets.top }}>
       <Animated.View entering={FadeIn.duration(DURATIONS_MS.quick)}>
         <Card role="alert" accessible tone={tone} className="flex-row items-center">
           <Icon name={icon} color={tone} />

@@ -7,5 +7,6 @@ export function closeScreen(): void {
 }
 
 export function returnToToday(): void {
-  router.dismissTo('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }

@@ -11,9 +11,10 @@ import {
 } from '@/lib/domain/localDate';
 import { useToday } from '@/lib/stores/clock';
 
+/** A date further than this from today also shows its year. */
+const NEARBY_DAY_COUNT = 180;
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
-/** Dates outside the current year also show their year. */
 interface DateFormat {
   /** 0 for Sunday to 6 for Saturday. */
   firstWeekdayIndex: number;
@@ -38,8 +39,8 @@ export function useDateFormat(): DateFormat {
   const today = useToday();
 
   function formatDate(localDate: string, pattern: string): string {
-    const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
-    return format(parseLocalDateTime(localDate), isCurrentYear ? pattern : `${pattern} yyyy`);
+    const isNearby = Math.abs(countDaysBetween(today, localDate)) <= NEARBY_DAY_COUNT;
+    return format(parseLocalDateTime(localDate), isNearby ? pattern : `${pattern} yyyy`);
   }
 
   const dateFormat: DateFormat = {

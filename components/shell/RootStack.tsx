@@ -15,6 +15,7 @@ const PUSHED_ROUTES = [
 ];
 const MODAL_ROUTES = [
   'hijack',
+  'hijacks/[id]',
   'dump',
   'urge',
   'urges/[id]',

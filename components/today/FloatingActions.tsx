@@ -1,11 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
+import { getTint } from '@/constants/theme';
 
-const BOTTOM_MARGIN = 16;
+const SCRIM_COLORS = [getTint('background', 0), getTint('background', 0.95)] as const;
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
 
 interface FloatingActionsProps {
   /** Reports the height that the buttons cover, so that content can scroll clear of them. */
@@ -16,15 +22,22 @@ export function FloatingActions({ onHeightChange }: FloatingActionsProps): React
   const { t } = useTranslation();
   return (
     <View
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height + BOTTOM_MARGIN)}
-      className="absolute left-2 right-6 flex-row flex-wrap justify-end gap-2"
-      style={{ bottom: BOTTOM_MARGIN }}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      className="absolute inset-x-0 bottom-0 flex-row flex-wrap justify-end gap-2 pb-4 pr-6 pt-6"
+      style={styles.container}
     >
-      <Button variant="secondary" label={t('today.urge')} onPress={() => router.push('/urge')} />
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45]} style={styles.scrim} />
+      <Button
+        variant="secondary"
+        label={t('today.urge')}
+        className="px-4"
+        onPress={() => router.push('/urge')}
+      />
       <Button
         variant="danger"
         icon="flash"
         label={t('today.hijack')}
+        className="px-4"
         onPress={() => router.push('/hijack')}
       />
     </View>

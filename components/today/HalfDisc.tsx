@@ -29,7 +29,7 @@ export function HalfDisc({ slot, isDone }: HalfDiscProps): ReactNode {
 
   return (
     <View className="overflow-hidden" style={{ width: RADIUS * 2, height: RADIUS }}>
-      <View className="flex-1 border border-textTertiary/60" style={SHAPES[slot]} />
+      <View className="flex-1 border border-textTertiary/40" style={SHAPES[slot]} />
       <Animated.View
         style={[
           StyleSheet.absoluteFill,

@@ -11,6 +11,7 @@ import {
 import { useRitualLookup } from '@/components/rituals/useRitualLookup';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { StatusBadge } from '@/components/shared/StatusBadge';
@@ -94,23 +95,18 @@ export function OpenRitualCard({
         onPress={() => router.push(`/rituals/${ritualId}`)}
       />
       <View className="gap-3.5 px-4 pb-4">
-        <AppText color="textSecondary">{isGuided ? ritual.summary : ritual?.steps[0]}</AppText>
-        <View className="flex-row flex-wrap gap-2.5">
+        {isPrimary && (
+          <AppText color="textSecondary">{isGuided ? ritual.summary : ritual?.steps[0]}</AppText>
+        )}
+        <ButtonRow>
           <Button
             variant={isPrimary ? 'primary' : 'secondary'}
             label={t('today.done')}
             accessibilityLabel={t('today.doneFor', { slot: slotLabel })}
-            className="min-w-[40%] grow"
             onPress={() => onComplete(target)}
           />
-          {isGuided && (
-            <PlayButton
-              ritualId={ritualId}
-              label={t('today.guideMe')}
-              className="min-w-[40%] grow"
-            />
-          )}
-        </View>
+          {isGuided && <PlayButton ritualId={ritualId} label={t('today.guideMe')} />}
+        </ButtonRow>
       </View>
     </Card>
   );

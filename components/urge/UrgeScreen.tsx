@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { BreathCircle } from '@/components/shared/BreathCircle';
 import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
 import { formatDuration } from '@/components/shared/formatDuration';
 import { playSuccessHaptic } from '@/components/shared/haptics';
 import { returnToToday } from '@/components/shared/navigation';
@@ -22,7 +23,7 @@ import { useNewRecordId, useProfile, useStores } from '@/lib/stores/hooks';
 import { TriggerPicker } from './TriggerPicker';
 import { usePauseTimer } from './usePauseTimer';
 
-const PACER_DIAMETER = 230;
+const PACER_DIAMETER = 220;
 
 export function UrgeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -48,15 +49,14 @@ export function UrgeScreen(): ReactNode {
     </AppText>
   );
   const footer = isOver ? (
-    <View className="flex-row flex-wrap gap-2.5">
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('urge.gotMe')}
-        className="grow"
         onPress={() => router.replace({ pathname: '/hijack', params: { trigger } })}
       />
-      <Button label={t('urge.passed')} className="grow" onPress={saving.run} />
-    </View>
+      <Button label={t('urge.passed')} onPress={saving.run} />
+    </ButtonRow>
   ) : (
     <Button variant="secondary" label={t('urge.skip')} onPress={skipPause} />
   );
@@ -67,19 +67,23 @@ export function UrgeScreen(): ReactNode {
       header={<NavigationHeader icon="close" onClose={returnToToday} trailing={countdown} />}
       footer={footer}
     >
-      <PageTitle title={isOver ? t('urge.outcomeTitle') : t('urge.title')} />
-      <BreathCircle
-        breath={breath}
-        positionSec={elapsedSec}
-        isRunning={!isOver}
-        maxDiameter={PACER_DIAMETER}
-      />
-      <TriggerPicker trigger={trigger} onChange={setTrigger} />
-      {shadowDescription === null ? (
-        <AppText color="textSecondary" className="text-center">
-          {t('urge.guidance')}
-        </AppText>
+      {isOver ? (
+        <PageTitle title={t('urge.outcomeTitle')} description={t('urge.outcomeDescription')} />
       ) : (
+        <>
+          <PageTitle title={t('urge.title')} description={t('urge.guidance')} />
+          <View className="grow justify-center">
+            <BreathCircle
+              breath={breath}
+              positionSec={elapsedSec}
+              isRunning
+              maxDiameter={PACER_DIAMETER}
+            />
+          </View>
+        </>
+      )}
+      <TriggerPicker trigger={trigger} onChange={setTrigger} />
+      {shadowDescription !== null && (
         <Section title={t('urge.shadow')}>
           <AppText color="textSecondary">{shadowDescription}</AppText>
         </Section>

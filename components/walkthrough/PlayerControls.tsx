@@ -27,7 +27,7 @@ export function PlayerControls({ playback, durationSec }: PlayerControlsProps): 
   const times = { elapsed: formatDuration(elapsedSec), total: formatDuration(durationSec) };
 
   return (
-    <View className="-mt-3 gap-1">
+    <View className="-mt-3 gap-3">
       <Scrubber
         label={t('walkthrough.position')}
         value={elapsedSec}

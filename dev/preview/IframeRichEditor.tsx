@@ -11,22 +11,25 @@ declare module 'react-native-pell-rich-editor' {
   }
 }
 
+/** The editor's script reads the bridge as soon as it runs. */
+const BRIDGE_SCRIPT = '<script>window.ReactNativeWebView = frameElement.bridge;</script>';
+
 /** Runs the editor's own HTML in an iframe, because react-native-webview has no web build. */
 export class IframeRichEditor extends RichEditor {
-  connectFrame(frameWindow: Window | null): void {
-    if (!frameWindow) return;
+  connectFrame = (frame: HTMLIFrameElement | null): void => {
+    if (!frame) return;
     const postMessage = (data: string): void => this.onMessage({ nativeEvent: { data } });
-    Object.assign(frameWindow, { ReactNativeWebView: { postMessage } });
-    this.setRef({ postMessage: (message) => frameWindow.postMessage(message) });
-    this.init();
-  }
+    Object.assign(frame, { bridge: { postMessage } });
+    this.setRef({ postMessage: (message) => frame.contentWindow?.postMessage(message) });
+  };
 
   renderWebView(): ReactNode {
     return (
       <iframe
+        ref={this.connectFrame}
         title="Editor"
-        srcDoc={this.state.html.html}
-        onLoad={({ currentTarget }) => this.connectFrame(currentTarget.contentWindow)}
+        srcDoc={this.state.html.html.replace('<head>', `<head>${BRIDGE_SCRIPT}`)}
+        onLoad={() => this.init()}
         style={{ flex: 1, minHeight: 0, border: 0 }}
       />
     );

@@ -8,10 +8,21 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { IframeRichEditor } from './IframeRichEditor';
 
+/** Defines two methods that the bottom sheet's text input calls and react-native-web lacks. */
+function defineSheetInputMethods(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus'),
+  });
+  Object.assign(HTMLInputElement.prototype, {
+    getScrollableNode(this: HTMLInputElement): HTMLInputElement {
+      return this;
+    },
+  });
+}
+
 /** Returns browser stand-ins for the phone's native modules. */
 export function createPreviewServices(push: FakePush): DeviceServices {
-  // The bottom sheet's input calls this on blur, and react-native-web does not define it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  defineSheetInputMethods();
   return {
     push,
     reminderScheduler: createFakeReminderScheduler(),

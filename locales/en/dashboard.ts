@@ -20,7 +20,8 @@ export const dashboard = {
   triggers: {
     title: 'Top triggers · {{dayCount}} days',
     empty: 'No hijacks in this stretch. When one happens, log it, and its trigger shows here.',
-    link: 'See and merge triggers',
+    link: 'See all',
+    linkLabel: 'See all triggers, or merge two',
   },
   reports: 'Past reports',
   reportCount_zero: 'None yet',

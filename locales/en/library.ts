@@ -7,7 +7,7 @@ export const library = {
   tips: 'Doing it well',
   caution: 'Take care',
   assign: { morning: 'Set as morning', evening: 'Set as evening' },
-  unassign: { morning: 'Remove from morning', evening: 'Remove from evening' },
+  unassign: { morning: 'Unset morning', evening: 'Unset evening' },
   assigned: {
     morning: '{{title}} is now your morning ritual.',
     evening: '{{title}} is now your evening ritual.',

@@ -10,7 +10,7 @@ export const plans = {
   if: 'If',
   then: 'Then I',
   before: 'Hijacks before',
-  since: 'Hijacks since {{date}}',
+  since: 'Since {{date}}',
   rate: '{{value}} a week',
   tooEarly: 'It’s too early to tell. A plan needs a full week.',
   noBaseline: 'You had logged less than a week before this plan, so there is no earlier figure.',

@@ -1,8 +1,9 @@
 export const urge = {
   title: 'give it one minute',
   outcomeTitle: 'how did it go?',
+  outcomeDescription: 'Either answer adds to the map. Only an honest one helps.',
   skip: 'Skip the pause',
-  guidance: 'An urge rises, peaks and falls. You don’t have to fight it, only outlast it.',
+  guidance: 'You don’t have to fight it, only outlast it.',
   triggerQuestion: 'What set it off?',
   yourPlan: 'Your plan',
   shadow: 'Your Shadow, in your words',

@@ -1,0 +1,1 @@
+export { EditHijackScreen as default } from '@/components/hijack/EditHijackScreen';
