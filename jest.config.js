@@ -10,7 +10,7 @@ const iosProject = {
   testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/tests/support/nativeMocks.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/tests/screens/support/nativeMocks.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/support/emptyModule.js',
     ...nodeProject.moduleNameMapper,

@@ -1,0 +1,2 @@
+export * from './launchApp';
+export * from './actions';
