@@ -1,7 +1,8 @@
-import { DAY_MS } from '@/lib/domain/localDate';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { onCall, type CallableFunction } from 'firebase-functions/https';
+
+import { DAY_MS } from '@/lib/domain/localDate';
 
 import { requireUserId } from './requireMember';
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { hasEnoughEntries, MIN_ANALYSIS_ENTRY_COUNT } from '@/lib/domain/analysisEligibility';
-import { buildRecordId } from '@/lib/domain/record';
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
+
+import { hasEnoughEntries, MIN_ANALYSIS_ENTRY_COUNT } from '@/lib/domain/analysisEligibility';
+import { buildRecordId } from '@/lib/domain/record';
 
 import {
   acquireLease,

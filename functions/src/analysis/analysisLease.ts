@@ -3,11 +3,6 @@
  * `lastAnalysisAt`, and the lease of an abandoned run expires, so neither failure uses up the run.
  */
 
-import { getNextAnalysisAt } from '@/lib/domain/analysisEligibility';
-import { hasActiveEntitlement } from '@/lib/domain/entitlement';
-import { timestampSchema } from '@/lib/domain/fields';
-import { profileSchema, type Profile } from '@/lib/domain/profile';
-import type { Report } from '@/lib/domain/report';
 import {
   FieldValue,
   type DocumentReference,
@@ -16,6 +11,12 @@ import {
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
+
+import { getNextAnalysisAt } from '@/lib/domain/analysisEligibility';
+import { hasActiveEntitlement } from '@/lib/domain/entitlement';
+import { timestampSchema } from '@/lib/domain/fields';
+import { profileSchema, type Profile } from '@/lib/domain/profile';
+import type { Report } from '@/lib/domain/report';
 
 export const LEASE_DURATION_SECONDS = 60;
 

@@ -1,10 +1,10 @@
+import { omit } from 'es-toolkit/object';
+import * as fc from 'fast-check';
 
 import { findRitual } from '@/content/rituals';
 import { listLocalDates } from '@/lib/domain/localDate';
 import { analysisResultSchema } from '@/lib/domain/report';
 import { buildDump, buildHijack, buildRitualLog, buildRitualLogs } from '@/tests/support/records';
-import { omit } from 'es-toolkit/object';
-import * as fc from 'fast-check';
 
 import { analyzePatterns } from './analyzePatterns';
 import { listIds } from './journal';

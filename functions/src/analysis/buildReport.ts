@@ -1,3 +1,6 @@
+import { intersection, uniq } from 'es-toolkit/array';
+import * as logger from 'firebase-functions/logger';
+
 import {
   analysisResultSchema,
   REPORT_SECTIONS,
@@ -5,8 +8,6 @@ import {
   type EmptySection,
   type Report,
 } from '@/lib/domain/report';
-import { intersection, uniq } from 'es-toolkit/array';
-import * as logger from 'firebase-functions/logger';
 
 import type { AnalysisRequest, Analyzer } from './analysisRequest';
 import { listIds } from './journal';

@@ -1,8 +1,9 @@
+import { compact, maxBy, partition, uniq, without } from 'es-toolkit/array';
+import { mean } from 'es-toolkit/math';
+
 import type { BlindSpot, Comparison } from '@/lib/domain/report';
 import { extractTerms, NEGATION_TERM } from '@/lib/domain/triggerMatching/extractTerms';
 import { listSubjectTerms } from '@/lib/domain/triggerMatching/wordingKeys';
-import { compact, maxBy, partition, uniq, without } from 'es-toolkit/array';
-import { mean } from 'es-toolkit/math';
 
 import type { AnalysedHijack } from './analysisRequest';
 import { listEmotions } from './emotions';

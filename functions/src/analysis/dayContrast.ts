@@ -1,6 +1,7 @@
-import type { BlindSpotKind } from '@/lib/domain/report';
 import { round, sum } from 'es-toolkit/math';
 import { upperFirst } from 'es-toolkit/string';
+
+import type { BlindSpotKind } from '@/lib/domain/report';
 
 import type { Hypothesis } from './hypothesis';
 import { computeHijacksPerDay, listHijacks, listIds, type JournalDay } from './journal';

@@ -1,5 +1,6 @@
-import { getWeekdayIndex } from '@/lib/domain/localDate';
 import { maxBy, partition } from 'es-toolkit/array';
+
+import { getWeekdayIndex } from '@/lib/domain/localDate';
 
 import { testDayContrast } from './dayContrast';
 import type { Hypothesis } from './hypothesis';

@@ -1,6 +1,7 @@
+import { uniq } from 'es-toolkit/array';
+
 import { splitWords } from '@/lib/domain/triggerMatching/extractTerms';
 import { isFillerWord, isNegationWord } from '@/lib/domain/triggerMatching/wordClasses';
-import { uniq } from 'es-toolkit/array';
 
 /** Each key is shown to the member as the name of its group of words. */
 const EMOTION_WORDS = {

@@ -1,5 +1,6 @@
-import type { AnalysisResult, EmptySection, ReportSection } from '@/lib/domain/report';
 import { pickBy } from 'es-toolkit/object';
+
+import type { AnalysisResult, EmptySection, ReportSection } from '@/lib/domain/report';
 
 import type { Journal } from './journal';
 import {

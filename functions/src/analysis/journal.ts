@@ -1,9 +1,10 @@
+import { groupBy, sortBy } from 'es-toolkit/array';
+
 import { isInPeriod, MAX_ANALYSIS_ENTRY_COUNT } from '@/lib/domain/analysisEligibility';
 import { listLocalDates } from '@/lib/domain/localDate';
 import { buildSlotHistory, type SlotHistory } from '@/lib/domain/slotState';
 import type { TriggerGroup } from '@/lib/domain/triggerGroups';
 import { rankTriggers } from '@/lib/domain/triggerRanking';
-import { groupBy, sortBy } from 'es-toolkit/array';
 
 import type {
   AnalysedDump,

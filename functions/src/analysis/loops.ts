@@ -1,7 +1,8 @@
+import { compact, maxBy, orderBy, uniq, windowed } from 'es-toolkit/array';
+
 import { HOUR_MS } from '@/lib/domain/localDate';
 import type { Loop } from '@/lib/domain/report';
 import { groupByPhrase, type TriggerGroup } from '@/lib/domain/triggerGroups';
-import { compact, maxBy, orderBy, uniq, windowed } from 'es-toolkit/array';
 
 import type { AnalysedHijack } from './analysisRequest';
 import { countDates, listIds, type Journal } from './journal';

@@ -1,3 +1,7 @@
+import { TZDate } from '@date-fns/tz';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
 import { getAnalysisPeriod } from '@/lib/domain/analysisEligibility';
 import { dumpSchema } from '@/lib/domain/dump';
 import { hijackSchema } from '@/lib/domain/hijack';
@@ -5,9 +9,6 @@ import { toLocalDate } from '@/lib/domain/localDate';
 import type { Profile } from '@/lib/domain/profile';
 import { ritualLogSchema } from '@/lib/domain/ritualLog';
 import { triggerMergeSchema } from '@/lib/domain/triggerMerge';
-import { TZDate } from '@date-fns/tz';
-import type { DocumentReference, Query } from 'firebase-admin/firestore';
-import type { z } from 'zod';
 
 import type { AnalysisRequest } from './analysisRequest';
 import { selectEntries } from './selectEntries';

@@ -1,7 +1,8 @@
-import { addLocalDays } from '@/lib/domain/localDate';
-import type { RitualEffect } from '@/lib/domain/report';
 import { orderBy, partition, uniq } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
+
+import { addLocalDays } from '@/lib/domain/localDate';
+import type { RitualEffect } from '@/lib/domain/report';
 
 import { computeHijacksPerDay, listIds, type Journal } from './journal';
 

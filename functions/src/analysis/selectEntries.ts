@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
+
 import {
   isInPeriod,
   MAX_ANALYSIS_ENTRY_COUNT,
@@ -6,7 +8,6 @@ import {
 import type { Dump } from '@/lib/domain/dump';
 import type { Hijack } from '@/lib/domain/hijack';
 import type { RitualLog } from '@/lib/domain/ritualLog';
-import { sortBy } from 'es-toolkit/array';
 
 export interface JournalEntries {
   ritualLogs: RitualLog[];

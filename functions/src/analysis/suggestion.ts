@@ -1,6 +1,7 @@
+import { intersection, maxBy } from 'es-toolkit/array';
+
 import { findRitual } from '@/content/rituals';
 import type { AnalysisResult, Loop } from '@/lib/domain/report';
-import { intersection, maxBy } from 'es-toolkit/array';
 
 import type { Hypothesis } from './hypothesis';
 import { listIds, type Journal } from './journal';

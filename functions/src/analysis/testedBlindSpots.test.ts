@@ -1,7 +1,7 @@
+import { range } from 'es-toolkit/math';
 
 import { addLocalDays, getWeekdayIndex, listLocalDates } from '@/lib/domain/localDate';
 import { buildAssignments, buildHijack, buildRitualLogs } from '@/tests/support/records';
-import { range } from 'es-toolkit/math';
 
 import { buildJournal, listIds } from './journal';
 import { selectEntries } from './selectEntries';

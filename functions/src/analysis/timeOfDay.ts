@@ -1,5 +1,6 @@
-import { HOUR_MS } from '@/lib/domain/localDate';
 import { maxBy } from 'es-toolkit/array';
+
+import { HOUR_MS } from '@/lib/domain/localDate';
 
 import type { AnalysedHijack } from './analysisRequest';
 import type { Hypothesis } from './hypothesis';
