@@ -4,7 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { SplashView } from '@/components/shell/SplashView';
-import { useAppState } from '@/lib/stores/deviceState';
+import { useIsAppHidden } from '@/lib/stores/deviceState';
 import { useStores } from '@/lib/stores/hooks';
 
 import { LockScreen } from './LockScreen';
@@ -16,8 +16,7 @@ import { LockScreen } from './LockScreen';
 export function PrivacyCover({ children }: { children: ReactNode }): ReactNode {
   const { appLock } = useStores();
   const { isEnabled, isLocked, hasBeenUnlocked } = useStore(appLock.state);
-  const appState = useAppState();
-  const isCovered = isLocked || appState === 'inactive' || appState === 'background';
+  const isCovered = useIsAppHidden() || isLocked;
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (nextState) => {

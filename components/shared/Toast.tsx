@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS } from '@/constants/motion';
 import { useRequiredContext } from '@/lib/services/useRequiredContext';
+import { useIsAppHidden } from '@/lib/stores/deviceState';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -30,7 +31,11 @@ const ToastContext = createContext<ShowToast | null>(null);
 function Toast({ message, kind }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { icon, tone } = APPEARANCES[kind];
+  const isAppHidden = useIsAppHidden();
   useAnnouncement(message);
+
+  // A message can quote the member, and a toast is drawn above the privacy cover.
+  if (isAppHidden) return null;
   return (
     <View className="pointer-events-none absolute inset-x-4 mt-3" style={{ top: insets.top }}>
       <Animated.View entering={FadeIn.duration(DURATIONS_MS.quick)}>

@@ -33,7 +33,11 @@ interface RootStackProps {
 export function RootStack({ stage }: RootStackProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   // A native modal would cover the sheets, the toast and the privacy cover, so these only animate like one.
-  const modalOptions = { animation: isMotionReduced ? 'fade' : 'slide_from_bottom' } as const;
+  const modalOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    // iOS 26 would otherwise read a drag on the seek bar as a swipe back.
+    fullScreenGestureEnabled: false,
+  } as const;
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

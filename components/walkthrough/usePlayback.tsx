@@ -1,11 +1,13 @@
 import { clamp } from 'es-toolkit/math';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Audio, AudioContext, type AudioTagHandle } from 'react-native-audio-api';
+import { Audio, type AudioTagHandle } from 'react-native-audio-api';
 
 import { AUDIO_ASSETS } from '@/content/walkthroughs/audioAssets';
 import type { Ritual } from '@/lib/domain/ritual';
 import { useServices } from '@/lib/services/services';
+
+import { useAudioContext } from './useAudioContext';
 
 export const REWIND_SEC = 15;
 
@@ -26,13 +28,11 @@ export function usePlayback(ritual: Ritual): { playback: Playback; audioElement:
   const { reportError } = useServices();
   const isFocused = useIsFocused();
   const audioRef = useRef<AudioTagHandle>(null);
-  // `Audio` never closes a context that it creates itself.
-  const [context] = useState(() => new AudioContext());
   const [status, setStatus] = useState<Playback['status']>('loading');
   const [positionSec, setPositionSec] = useState(0);
   const [isMuted, setIsMuted] = useState(false);
-
-  useEffect(() => () => void context.close().catch(reportError), [context, reportError]);
+  const context = useAudioContext(status === 'playing');
+  const [audioUrl, setAudioUrl] = useState(ritual.audioUrl);
 
   // `Audio` reloads its source after the end, so its `autoPlay` would repeat the guide forever.
   useEffect(() => {
@@ -44,21 +44,25 @@ export function usePlayback(ritual: Ritual): { playback: Playback; audioElement:
     audioRef.current?.seekToTime(clamp(targetSec, 0, ritual.durationSec));
   }
 
+  /** An `audioUrl` that fails, as it does offline, gives way to the bundled guide. */
+  function handleError(error: Error): void {
+    reportError(error);
+    setStatus(audioUrl ? 'loading' : 'failed');
+    setAudioUrl(null);
+  }
+
   const audioElement = (
     <Audio
       ref={audioRef}
       context={context}
-      source={ritual.audioUrl ?? AUDIO_ASSETS[ritual.id]}
+      source={audioUrl ?? AUDIO_ASSETS[ritual.id]}
       onVolumeChange={(volume) => setIsMuted(volume === 0)}
       onLoad={() => setStatus((current) => (current === 'loading' ? 'loaded' : current))}
       onPlay={() => setStatus('playing')}
       onPause={() => setStatus((current) => (current === 'playing' ? 'paused' : current))}
       onEnded={() => setStatus('ended')}
       onPositionChange={setPositionSec}
-      onError={(error) => {
-        reportError(error);
-        setStatus('failed');
-      }}
+      onError={handleError}
     />
   );
 

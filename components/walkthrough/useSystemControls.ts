@@ -17,7 +17,7 @@ const LOCK_SCREEN_CONTROLS = [
   ['previousTrack', false],
 ] as const;
 
-/** Connects `playback` to the audio session, its interruptions and the lock screen. */
+/** Connects `playback` to audio interruptions and the lock screen. */
 export function useSystemControls({ title, durationSec }: Ritual, playback: Playback): void {
   const { t } = useTranslation();
   const { reportError } = useServices();
@@ -37,8 +37,6 @@ export function useSystemControls({ title, durationSec }: Ritual, playback: Play
   }, [title, durationSec, elapsedSec, isPlaying, t, reportError]);
 
   useEffect(() => {
-    // The `playback` category keeps playing with the screen locked or the silent switch on.
-    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'spokenAudio' });
     AudioManager.observeAudioInterruptions(true);
     for (const [control, isEnabled] of LOCK_SCREEN_CONTROLS) {
       PlaybackNotificationManager.enableControl(control, isEnabled).catch(reportError);

@@ -11,6 +11,12 @@ export function useAppState(): AppStateStatus {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
 }
 
+/** Returns whether the app is in the background, in the app switcher or behind a system sheet. */
+export function useIsAppHidden(): boolean {
+  const appState = useAppState();
+  return appState === 'inactive' || appState === 'background';
+}
+
 /** An unknown connection state counts as online. */
 export function useIsOffline(): boolean {
   return useNetInfo().isConnected === false;

@@ -26,7 +26,7 @@ export const legal = {
       },
       {
         title: 'Your control',
-        body: 'From your profile you can export everything, or delete your account and all its records. After a deletion we briefly keep a marker with no personal data, so that your other devices clear themselves.',
+        body: 'From your profile you can export everything, or delete your account and all its records. After a deletion we keep a marker for 30 days, so that your other devices clear themselves, and the status of any subscription. Neither holds your name, email or entries.',
       },
     ],
   },

@@ -82,8 +82,12 @@ export class AppDriver {
     await this.confirmAppleSheet();
   }
 
+  seedHistory(history, isSubscribed) {
+    return seedMember({ appleSub: this.appleSub, timezone: this.timezone, history, isSubscribed });
+  }
+
   async signInWithHistory(history, isSubscribed) {
-    await seedMember({ appleSub: this.appleSub, timezone: this.timezone, history, isSubscribed });
+    await this.seedHistory(history, isSubscribed);
     await this.signIn();
     await this.waitForText(/^\d+-day streak$/);
     await expect(this.getText(/^Downloading/)).toBeHidden();

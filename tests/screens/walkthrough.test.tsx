@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { findRitual } from '@/content/rituals';
 import { findWalkthrough } from '@/content/walkthroughs';
+import { AUDIO_ASSETS } from '@/content/walkthroughs/audioAssets';
 import { buildRitualLog } from '@/tests/support/records';
 
 import {
@@ -108,6 +110,34 @@ test.each([
   await emitEvent(() => systemEvents.emit(name, event));
   expect(audio.isPlaying).toBe(false);
   expect(getButton('Play')).toBeVisible();
+});
+
+test('Play after an interruption restarts the audio engine', async () => {
+  await startGuide();
+  await emitEvent(() => systemEvents.emit('interruption', { type: 'began' }));
+  expect(audio.isEngineRunning).toBe(false);
+
+  await pressButton('Play');
+
+  expect(audio.isEngineRunning).toBe(true);
+});
+
+describe('a ritual with an audioUrl', () => {
+  const audioUrl = 'https://audio.example/unclench.m4a';
+
+  beforeEach(async () => {
+    jest.replaceProperty(findRitual('unclench'), 'audioUrl', audioUrl);
+    await launchApp({ url: '/walkthrough/unclench', profile: SUBSCRIBED });
+  });
+
+  test('plays that URL', () => {
+    expect(audio.props.source).toBe(audioUrl);
+  });
+
+  test('plays the bundled guide if that URL fails', async () => {
+    await emitEvent(() => audio.props.onError(new Error('The download failed')));
+    expect(audio.props.source).toBe(AUDIO_ASSETS.unclench);
+  });
 });
 
 test('leaving releases the audio and the lock screen', async () => {

@@ -1,3 +1,4 @@
+import { AppDriver } from '../browser/AppDriver';
 import { captureScreen, test, waitForToastToHide } from './captureScreen';
 
 const FIRESTORE_REQUESTS = '**/databases/**';
@@ -38,6 +39,18 @@ test('launch states', async ({ app, page }) => {
   await captureScreen(app, 'launch-unreadable');
 });
 
+test('first download', async ({ app, page }) => {
+  await page.route('**/*:runQuery*', () => undefined);
+  await app.seedHistory('ninetyDays', true);
+  await app.signIn();
+  await app.waitForText(/^Downloading/);
+  await captureScreen(app, 'today-downloading');
+  await app.openTab('log');
+  await captureScreen(app, 'log-loading');
+  await app.openTab('dashboard');
+  await captureScreen(app, 'dashboard-loading');
+});
+
 test('onboarding', async ({ app }) => {
   await app.signIn();
   await app.waitForText('Step 1 of 3');
@@ -55,6 +68,21 @@ test('onboarding', async ({ app }) => {
   await captureScreen(app, 'onboarding-3');
   await app.pressButton(/^Morning reminder/);
   await captureScreen(app, 'onboarding-3-time');
+});
+
+// React logs the error that this screen catches, so the test does not use the watched `app` fixture.
+test('render error', async ({ page, timezoneId }) => {
+  const app = new AppDriver(page, timezoneId);
+  await app.signUp();
+  const { id } = await app.getUserReference();
+  const malformedMonth = JSON.stringify({ formatVersion: 1, value: [{ document: {} }] });
+  await page.evaluate(
+    (item) => localStorage.setItem(...item),
+    [`halflight/members/${id}/ritualLogs/2027-01`, malformedMonth],
+  );
+  await page.reload();
+  await app.waitForText('Halflight hit an error.');
+  await captureScreen(app, 'render-error');
 });
 
 test('empty states', async ({ app }) => {

@@ -47,6 +47,10 @@ test('failed report', async ({ app, page }) => {
   await page.goto(`/insights/${id}`);
   await app.waitForText('This analysis failed.');
   await captureScreen(app, 'report-failed');
+  const [hijack] = await app.listServerRecords('hijacks');
+  await page.goto(`/insights/entries?ids=${hijack.id},2026-01-01_deleted`);
+  await app.waitForText('entry removed');
+  await captureScreen(app, 'report-entry-removed');
 });
 
 test('walkthrough', async ({ app, page }) => {

@@ -32,6 +32,16 @@ test('profile', async ({ app, page }) => {
   await captureScreen(app, 'app-lock');
 });
 
+test('expired subscription and denied notifications', async ({ app }) => {
+  await app.signInAsSubscriber();
+  await app.toggleDevControl('Expire the subscription');
+  await app.toggleDevControl('Deny notifications');
+  await app.openTab('profile');
+  await app.pressButton('Turn on reminders');
+  await app.getButton(/^Expired/).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'profile-expired-denied');
+});
+
 test('restore', async ({ app }) => {
   await app.signUp();
   await app.openTab('profile');

@@ -6,7 +6,7 @@ import { useEffect, useImperativeHandle } from 'react';
 export const systemEvents = new EventEmitter();
 
 /** `props` belongs to the mounted `Audio` and is null otherwise. A test calls its event handlers. */
-export const audio = { props: null, isPlaying: false };
+export const audio = { props: null, isPlaying: false, isEngineRunning: false };
 
 function addListener(name, listener) {
   systemEvents.on(name, listener);
@@ -34,11 +34,14 @@ export function Audio({ ref, ...props }) {
 }
 
 export class AudioContext {
-  close = async () => undefined;
+  resume = async () => void Object.assign(audio, { isEngineRunning: true });
+  suspend = async () => void Object.assign(audio, { isEngineRunning: false });
+  close = this.suspend;
 }
 
 export const AudioManager = {
   setAudioSessionOptions: jest.fn(),
+  setAudioSessionActivity: jest.fn(),
   observeAudioInterruptions: jest.fn(),
   addSystemEventListener: addListener,
 };
