@@ -18,7 +18,10 @@ export function ReturnCard(): ReactNode {
   const today = useToday();
   const isDownloading = useSyncState((state) => state.download !== null);
   const isReturning = useMemo(
-    () => isReturningAfterAbsence(Object.values(entries).flat(), signUpDate, today),
+    () =>
+      Object.values(entries).every((records) =>
+        isReturningAfterAbsence(records, signUpDate, today),
+      ),
     [entries, signUpDate, today],
   );
 
