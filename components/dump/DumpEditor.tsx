@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -27,6 +27,7 @@ export function DumpEditor({ localDate }: { localDate: string }): ReactNode {
   const { t } = useTranslation();
   const { formatLongDate } = useDateFormat();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { dumps } = useStores().journal;
   const draft = useDumpDraft(localDate);
   const { content, saveStatus, isLimitReached, replacementCount } = useStore(draft.state);
@@ -66,18 +67,22 @@ export function DumpEditor({ localDate }: { localDate: string }): ReactNode {
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1 }}
       >
-        <View className="gap-2.5 px-6 pb-2.5">
-          <SectionTitle title={formatLongDate(localDate)} />
-          <AppText role="heading" variant="title">
-            {t('dump.title')}
-          </AppText>
+        <View className="gap-2.5 px-6 pb-4">
+          {!isKeyboardVisible && (
+            <>
+              <SectionTitle title={formatLongDate(localDate)} />
+              <AppText role="heading" variant="title">
+                {t('dump.title')}
+              </AppText>
+            </>
+          )}
           <FieldError message={saveStatus === 'failed' ? t('dump.saveFailed') : undefined} />
           <FieldError
             message={
               isLimitReached ? t('dump.limitReached', { limit: MAX_DUMP_TEXT_LENGTH }) : undefined
             }
           />
-          <SafetyCard text={content.plainText} />
+          <SafetyCard isCondensed={isKeyboardVisible} text={content.plainText} />
         </View>
         <RichTextArea
           html={content.body}

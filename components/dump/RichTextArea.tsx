@@ -4,7 +4,7 @@ import { PixelRatio, View } from 'react-native';
 import type { RichEditor, RichEditorProps } from 'react-native-pell-rich-editor';
 
 import { MAX_FONT_SCALE } from '@/components/shared/AppText';
-import { PAGE_PADDING } from '@/constants/layout';
+import { PAGE_PADDING, SECTION_GAP } from '@/constants/layout';
 import { COLORS, TEXT_VARIANTS } from '@/constants/theme';
 import { useServices } from '@/lib/services/services';
 
@@ -15,11 +15,11 @@ function buildEditorStyle(): RichEditorProps['editorStyle'] {
   const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const fontSize = TEXT_VARIANTS.input.fontSize * fontScale;
   return {
-    backgroundColor: 'transparent',
+    backgroundColor: COLORS.surface,
     color: COLORS.textPrimary,
     caretColor: COLORS.dump,
     placeholderColor: COLORS.textTertiary,
-    contentCSSText: `padding: 4px ${PAGE_PADDING}px; font: ${fontSize}px/1.6 -apple-system, Helvetica, sans-serif; overflow-wrap: anywhere;`,
+    contentCSSText: `padding: ${SECTION_GAP}px ${PAGE_PADDING}px; font: ${fontSize}px/1.6 -apple-system, Helvetica, sans-serif; overflow-wrap: anywhere;`,
     cssText: `
       div, li, h2 { unicode-bidi: plaintext; }
       h2 { margin: 0.5em 0 0.2em; font-size: 1.35em; font-weight: 500; }
@@ -71,7 +71,7 @@ export function RichTextArea({
 
   return (
     <>
-      <View className="flex-1">
+      <View className="flex-1 overflow-hidden rounded-t-sheet bg-surface">
         <services.RichEditor
           key={restartCount}
           ref={editorRef}

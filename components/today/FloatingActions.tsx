@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
+import { useIsCompact } from '@/components/shared/useIsCompact';
 import { getTint } from '@/constants/theme';
 
 const SCRIM_COLORS = [getTint('background', 0), getTint('background', 0.95)] as const;
@@ -20,6 +21,7 @@ interface FloatingActionsProps {
 
 export function FloatingActions({ onHeightChange }: FloatingActionsProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <View
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
@@ -35,7 +37,7 @@ export function FloatingActions({ onHeightChange }: FloatingActionsProps): React
       />
       <Button
         variant="danger"
-        icon="flash"
+        icon={isCompact ? undefined : 'flash'}
         label={t('today.hijack')}
         className="px-4"
         onPress={() => router.push('/hijack')}

@@ -18,10 +18,7 @@ export function ReturnCard(): ReactNode {
   const today = useToday();
   const isDownloading = useSyncState((state) => state.download !== null);
   const isReturning = useMemo(
-    () =>
-      Object.values(entries).every((records) =>
-        isReturningAfterAbsence(records, signUpDate, today),
-      ),
+    () => isReturningAfterAbsence(Object.values(entries), signUpDate, today),
     [entries, signUpDate, today],
   );
 

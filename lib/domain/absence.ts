@@ -4,10 +4,13 @@ const MIN_ABSENCE_DAY_COUNT = 3;
 
 /** Returns whether the latest entry, or the sign-up if later, is three or more days before `today`. */
 export function isReturningAfterAbsence(
-  entries: readonly { localDate: string }[],
+  collections: (readonly { localDate: string }[])[],
   signUpDate: string,
   today: string,
 ): boolean {
   const cutoffDate = addLocalDays(today, -MIN_ABSENCE_DAY_COUNT);
-  return signUpDate <= cutoffDate && entries.every((entry) => entry.localDate <= cutoffDate);
+  return (
+    signUpDate <= cutoffDate &&
+    collections.every((entries) => entries.every((entry) => entry.localDate <= cutoffDate))
+  );
 }

@@ -7,6 +7,7 @@ export const safety = {
   emergency:
     'If you are in immediate danger, call your local emergency number. Nobody at Halflight reads your entries, so we can’t send help.',
   cardMessage: 'That sounds heavy. If you might hurt yourself, someone will listen right now.',
+  condensedLink: 'Call or text someone now',
   dismiss: 'Hide crisis support',
   call: 'Call {{number}}',
   text: 'Text {{number}}',

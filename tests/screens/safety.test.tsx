@@ -40,6 +40,13 @@ test('the card never blocks a save, and follows the member to Today', async () =
   expect(screen.getByText('Call 116 123')).toBeVisible();
 });
 
+test('above the keyboard, the editor’s card is one line that leads to the contacts', async () => {
+  await launchApp({ url: '/dump', phoneState: { isKeyboardVisible: true } });
+  await fillField('Editor', STATEMENT);
+  await pressButton('Call or text someone now');
+  expect(getButton('Call 116 123')).toBeVisible();
+});
+
 test('an idiom shows no card', async () => {
   await launchApp({ url: '/hijack' });
   await fillField('Trigger', 'this deadline is killing me');

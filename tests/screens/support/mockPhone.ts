@@ -5,6 +5,7 @@ import { create } from 'zustand';
 export const phone = create(() => ({
   appState: 'active',
   isConnected: true,
+  isKeyboardVisible: false,
   isMotionReduced: false,
   uses24hourClock: true,
   /** 1 is Sunday and 2 is Monday. */
@@ -17,6 +18,11 @@ export const phone = create(() => ({
 export const netInfo = {
   configure: jest.fn(),
   useNetInfo: () => ({ isConnected: phone((state) => state.isConnected) }),
+};
+
+export const keyboardController = {
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  useKeyboardState: (selectValue) => selectValue({ isVisible: phone.getState().isKeyboardVisible }),
 };
 
 export const localization = {

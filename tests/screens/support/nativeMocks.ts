@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
+jest.mock(
+  'react-native-keyboard-controller',
+  () => jest.requireActual('./mockPhone').keyboardController,
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mockBottomSheet'));
 jest.mock('react-native-audio-api', () => jest.requireActual('./mockAudioApi'));
