@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
 /** The iOS settings after every config plugin has run. */
-const { ios } = JSON.parse(execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { stdio: 'pipe' }));
+const { ios } = JSON.parse(
+  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { stdio: 'pipe' }),
+);
 
 test('audio is the only background mode', () => {
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ export function RitualChart({ points }: { points: ChartPoint[] }): ReactNode {
   return (
     <ChartCard
       title={t('dashboard.rituals.title', { dayCount: points.length })}
-      endLabel={t('common.today')}
+      endLabel={t('calendar.today')}
       points={points}
       describePoint={({ localDate, count }) =>
         t('dashboard.rituals.point', { date: formatRelativeDate(localDate), count })

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
+import { createFormResolver } from '@/components/shared/formResolver';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { RatingScale } from '@/components/shared/RatingScale';
@@ -41,7 +41,7 @@ export function HijackForm({
   const showToast = useToast();
   const suggestions = useHijackSuggestions();
   const form = useForm<HijackFormValues>({
-    resolver: zodResolver(hijackFormSchema),
+    resolver: createFormResolver(hijackFormSchema),
     defaultValues: { ...initialValues, newTag: '' },
   });
   const fieldProps = { control: form.control, tone: 'hijack', autoCapitalize: 'none' } as const;

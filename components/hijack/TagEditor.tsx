@@ -1,4 +1,5 @@
-import { union, xor } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

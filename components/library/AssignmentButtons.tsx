@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

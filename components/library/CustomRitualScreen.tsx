@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useFieldArray, useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { GROUP_TONES } from '@/components/rituals/ritualDisplay';
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
 import { Button } from '@/components/shared/Button';
 import { Chip, ChipRow } from '@/components/shared/Chip';
+import { createFormResolver } from '@/components/shared/formResolver';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { RecordLoader } from '@/components/shared/RecordLoader';
@@ -31,7 +31,7 @@ function CustomRitualForm({ ritual }: { ritual?: CustomRitual }): ReactNode {
   const showToast = useToast();
   const newId = useNewRecordId();
   const form = useForm<CustomRitualFormValues>({
-    resolver: zodResolver(customRitualFormSchema),
+    resolver: createFormResolver(customRitualFormSchema),
     defaultValues: {
       title: ritual?.title ?? '',
       slot: ritual?.slot ?? 'morning',

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { IdentityFields } from '@/components/profile/IdentityFields';
 import { ReminderTimeRows } from '@/components/reminders/ReminderTimeRows';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
+import { createFormResolver } from '@/components/shared/formResolver';
 import { useAction } from '@/components/shared/useAction';
 import { buildInitialProfile, NO_RITUALS } from '@/lib/domain/onboarding';
 import {
@@ -30,7 +30,7 @@ export function OnboardingScreen(): ReactNode {
   const [ritualIds, setRitualIds] = useState(NO_RITUALS);
   const [reminderTimes, setReminderTimes] = useState(DEFAULT_REMINDER_TIMES);
   const identityForm = useForm<IdentityFormValues>({
-    resolver: zodResolver(identityFormSchema),
+    resolver: createFormResolver(identityFormSchema),
     defaultValues: { displayName: '', shadowDescription: '' },
   });
 

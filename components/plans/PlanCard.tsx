@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SuggestedTextField } from '@/components/hijack/SuggestedTextField';
 import { useHijackSuggestions } from '@/components/hijack/useHijackSuggestions';
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
+import { createFormResolver } from '@/components/shared/formResolver';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { RecordLoader } from '@/components/shared/RecordLoader';
@@ -33,7 +33,7 @@ function PlanForm({ initialValues, plan }: PlanFormProps): ReactNode {
   const suggestions = useHijackSuggestions();
   const newId = useNewRecordId();
   const form = useForm<PlanFormValues>({
-    resolver: zodResolver(planFormSchema),
+    resolver: createFormResolver(planFormSchema),
     defaultValues: initialValues,
   });
 

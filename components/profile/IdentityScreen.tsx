@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createFormResolver } from '@/components/shared/formResolver';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { identityFormSchema, type IdentityFormValues } from '@/lib/domain/profile';
 import { useProfile, useStores } from '@/lib/stores/hooks';
@@ -14,7 +14,7 @@ export function IdentityScreen(): ReactNode {
   const stores = useStores();
   const { displayName, shadowDescription } = useProfile();
   const form = useForm<IdentityFormValues>({
-    resolver: zodResolver(identityFormSchema),
+    resolver: createFormResolver(identityFormSchema),
     defaultValues: { displayName, shadowDescription },
   });
   return (

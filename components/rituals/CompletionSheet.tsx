@@ -1,5 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { DeleteButton } from '@/components/shared/DeleteButton';
+import { createFormResolver } from '@/components/shared/formResolver';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { RowContent } from '@/components/shared/ListRow';
 import { MoodScale } from '@/components/shared/RatingScale';
@@ -56,7 +56,7 @@ export function CompletionSheet({
   const existingLog = useRecord('ritualLogs', getRitualLogId(target.localDate, slot));
 
   const { control, handleSubmit, formState } = useForm<RitualLogFormValues>({
-    resolver: zodResolver(ritualLogFormSchema),
+    resolver: createFormResolver(ritualLogFormSchema),
     defaultValues: existingLog ?? { note: '' },
   });
   const submission = useAction(

@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import {
   countDaysBetween,
-  parseLocalDateTime,
+  getWeekdayIndex,
   parseLocalTime,
   toLocalDate,
   toLocalTime,
@@ -13,7 +13,7 @@ import { useToday } from '@/lib/stores/clock';
 
 /** A date further than this from today also shows its year. */
 const NEARBY_DAY_COUNT = 180;
-const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
+const RELATIVE_DAY_KEYS = ['calendar.yesterday', 'calendar.today', 'calendar.tomorrow'] as const;
 
 interface DateFormat {
   /** 0 for Sunday to 6 for Saturday. */
@@ -38,23 +38,29 @@ export function useDateFormat(): DateFormat {
   const [{ uses24hourClock, firstWeekday }] = useCalendars();
   const today = useToday();
 
-  function formatDate(localDate: string, pattern: string): string {
+  function formatDate(localDate: string, monthNames: string): string {
+    const [year, month, day] = localDate.split('-').map(Number);
     const isNearby = Math.abs(countDaysBetween(today, localDate)) <= NEARBY_DAY_COUNT;
-    return format(parseLocalDateTime(localDate), isNearby ? pattern : `${pattern} yyyy`);
+    const values = { day, month: monthNames.split(' ')[month - 1], year };
+    return isNearby ? t('calendar.date', values) : t('calendar.dateWithYear', values);
   }
 
   const dateFormat: DateFormat = {
     firstWeekdayIndex: (firstWeekday ?? 1) - 1,
     formatTime: (localTime) =>
-      format(parseLocalTime(localTime), uses24hourClock ? 'H:mm' : 'h:mm a'),
-    formatShortDate: (localDate) => formatDate(localDate, 'd MMM'),
-    formatLongDate: (localDate) => formatDate(localDate, 'EEEE d MMMM'),
+      lightFormat(parseLocalTime(localTime), uses24hourClock ? 'H:mm' : 'h:mm a'),
+    formatShortDate: (localDate) => formatDate(localDate, t('calendar.shortMonths')),
+    formatLongDate: (localDate) =>
+      t('calendar.dateWithWeekday', {
+        weekday: t('calendar.weekdays').split(' ')[getWeekdayIndex(localDate)],
+        date: formatDate(localDate, t('calendar.months')),
+      }),
     formatRelativeDate(localDate, formatOther = dateFormat.formatShortDate) {
       const key = RELATIVE_DAY_KEYS[countDaysBetween(today, localDate) + 1];
       return key ? t(key) : formatOther(localDate);
     },
     formatDateTime: (localDate, localTime) =>
-      t('common.dateTime', {
+      t('calendar.dateTime', {
         date: dateFormat.formatRelativeDate(localDate),
         time: dateFormat.formatTime(localTime),
       }),

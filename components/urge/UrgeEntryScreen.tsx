@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SuggestedTextField } from '@/components/hijack/SuggestedTextField';
 import { useHijackSuggestions } from '@/components/hijack/useHijackSuggestions';
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
+import { createFormResolver } from '@/components/shared/formResolver';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { RecordLoader } from '@/components/shared/RecordLoader';
 import { useDateFormat } from '@/components/shared/useDateFormat';
@@ -20,7 +20,7 @@ function UrgeForm({ urge }: { urge: Urge }): ReactNode {
   const { urges } = useStores().journal;
   const suggestions = useHijackSuggestions();
   const form = useForm<UrgeFormValues>({
-    resolver: zodResolver(urgeFormSchema),
+    resolver: createFormResolver(urgeFormSchema),
     defaultValues: { trigger: urge.trigger },
   });
 

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { timestampSchema } from '@/lib/domain/fields';
 import { addLocalDays, DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/localDate';
@@ -18,13 +18,14 @@ export const pushSettingsSchema = profileSchema
     assignments: true,
     morningReminder: true,
     eveningReminder: true,
-    timezone: true,
     pushToken: true,
   })
-  .extend({ nextPushAt: timestampSchema })
-  .refine(({ timezone }) => Number.isFinite(tzOffset(timezone, new Date(0))), {
-    path: ['timezone'],
-    message: 'timezone must be an IANA time zone name',
+  .extend({
+    nextPushAt: timestampSchema,
+    timezone: profileSchema.shape.timezone.refine(
+      (timezone) => Number.isFinite(tzOffset(timezone, new Date(0))),
+      'timezone must be an IANA time zone name',
+    ),
   });
 
 export type PushSettings = z.infer<typeof pushSettingsSchema>;

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { compact, without } from 'es-toolkit/array';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   computeEntitlement,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The `extra` values of app.config.ts, named like the environment variables that set them. */
 const settingsSchema = z.object({

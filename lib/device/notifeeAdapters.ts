@@ -5,9 +5,9 @@ import notifee, {
   type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { difference } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
-import { Mutex } from 'es-toolkit/promise';
+import { difference } from 'es-toolkit/array/difference';
+import { noop } from 'es-toolkit/function/noop';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { NotificationPermission, PushService } from '@/lib/services/pushService';
 import type { ReminderScheduler, ScheduledReminder } from '@/lib/services/reminderScheduler';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema, localDateSchema, slotSchema, type Slot } from './fields';
 import { addLocalDays, toLocalDate } from './localDate';

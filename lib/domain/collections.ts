@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { customRitualSchema, type CustomRitual } from './customRitual';
 import { dumpSchema, type Dump } from './dump';
@@ -34,4 +34,6 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodType<RecordTypes[N
   reports: reportSchema,
 };
 
-export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+export const collectionNameSchema = z.object(RECORD_SCHEMAS).keyof();
+
+export const COLLECTION_NAMES: CollectionName[] = collectionNameSchema.options;

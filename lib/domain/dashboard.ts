@@ -1,4 +1,5 @@
-import { sum, sumBy } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { JournalEntries } from './feed';
 import { SLOTS } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createTextSchema, localDateSchema, ratingSchema } from './fields';
 import { recordBaseSchema, type RecordBase } from './record';
@@ -16,9 +16,9 @@ export const dumpSchema = recordBaseSchema
     body: createTextSchema(MAX_STORED_DUMP_BODY_LENGTH),
     plainText: createTextSchema(MAX_STORED_DUMP_TEXT_LENGTH),
     mood: ratingSchema.nullable(),
-    wordCount: z.int().min(0),
+    wordCount: z.number().int().min(0),
     /** The server revision that this text is based on; 0 before the first upload. */
-    revision: z.int().min(0),
+    revision: z.number().int().min(0),
   })
   .refine((dump) => dump.id === dump.localDate, {
     path: ['id'],

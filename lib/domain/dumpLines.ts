@@ -1,5 +1,6 @@
-import { dropRightWhile, dropWhile } from 'es-toolkit/array';
-import { unescape } from 'es-toolkit/string';
+import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
+import { dropWhile } from 'es-toolkit/array/dropWhile';
+import { unescape } from 'es-toolkit/string/unescape';
 
 /** The toolbar applies bold. The iOS selection menu also applies italics and underline. */
 export const INLINE_TAGS = ['b', 'strong', 'i', 'em', 'u'];

@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit/string';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { Dump, DumpText } from './dump';
 import { parseDumpHtml, sanitizeDumpHtml } from './dumpHtml';

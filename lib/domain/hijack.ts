@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit/array';
-import { z } from 'zod';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { z } from 'zod/v3';
 
 import {
   createOptionalTextSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The signed-in identity. `userId` is the Firebase uid. */
 export const memberSchema = z.object({

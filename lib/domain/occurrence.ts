@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { localDateSchema, localTimeSchema, timestampSchema } from './fields';
 import { toLocalDate, toLocalTime } from './localDate';

@@ -1,7 +1,7 @@
-import { attempt } from 'es-toolkit/util';
-import { z } from 'zod';
+import { attempt } from 'es-toolkit/util/attempt';
+import { z } from 'zod/v3';
 
-import { COLLECTION_NAMES } from './collections';
+import { collectionNameSchema } from './collections';
 import { EXPORT_APP_ID, EXPORT_FORMAT_VERSION, MAX_EXPORT_FILE_BYTES } from './exportFile';
 import {
   parseExportRecord,
@@ -22,7 +22,7 @@ const newerFormatSchema = z.object({ formatVersion: z.number().gt(EXPORT_FORMAT_
 const fileSchema = z.object({
   formatVersion: z.literal(EXPORT_FORMAT_VERSION),
   profile: z.unknown().optional(),
-  collections: z.partialRecord(z.enum(COLLECTION_NAMES), z.array(z.unknown())),
+  collections: z.record(collectionNameSchema, z.array(z.unknown())),
 });
 
 export type FileFailureCause = 'tooLarge' | 'otherApp' | 'newerFormat' | 'damaged';

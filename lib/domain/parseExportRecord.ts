@@ -1,5 +1,5 @@
-import { isPlainObject } from 'es-toolkit/predicate';
-import type { z } from 'zod';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import type { z } from 'zod/v3';
 
 import { COLLECTION_NAMES, RECORD_SCHEMAS, type CollectionName } from './collections';
 import { dumpSchema, isDump, type Dump } from './dump';
@@ -33,7 +33,10 @@ export interface RestoreTarget {
 export type RecordResult<T> = { record: T } | { error: RecordError };
 
 /** Returns `value` parsed by `schema`, or the first invalid field and its reason. */
-export function parseFields<T>(schema: z.ZodType<T>, value: unknown): RecordResult<T> {
+export function parseFields<T>(
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>,
+  value: unknown,
+): RecordResult<T> {
   const result = schema.safeParse(value);
   if (result.success) return { record: result.data };
   if (!isPlainObject(value)) return { error: { reason: 'notARecord', field: null } };
@@ -41,7 +44,7 @@ export function parseFields<T>(schema: z.ZodType<T>, value: unknown): RecordResu
   const [issue] = result.error.issues;
   const field = String(issue.path[0]);
   if ((value[field] ?? '') === '') return { error: { reason: 'missingField', field } };
-  const isTooLong = issue.code === 'too_big' && ['string', 'array'].includes(issue.origin);
+  const isTooLong = issue.code === 'too_big' && ['string', 'array'].includes(issue.type);
   return { error: { reason: isTooLong ? 'tooLong' : 'invalidValue', field } };
 }
 

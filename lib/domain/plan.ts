@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createRequiredTextSchema, localDateSchema, timestampSchema } from './fields';
 import { triggerSchema } from './hijack';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { addAssignment, assignmentSchema } from './assignments';
 import {
@@ -41,7 +41,7 @@ export const profileFieldSchema = profileFieldsSchema.keyof();
 export const profileSchema = profileFieldsSchema.extend({
   id: z.string().min(1),
   /** One `updatedAt` per field, so that two devices can change different fields concurrently. */
-  fieldUpdatedAt: z.partialRecord(profileFieldSchema, timestampSchema),
+  fieldUpdatedAt: z.record(profileFieldSchema, timestampSchema),
   // Only the server writes the remaining fields. They are absent until it does.
   entitlementActive: z.boolean().default(false),
   entitlementExpiresAt: timestampSchema.nullable().default(null),

@@ -1,5 +1,5 @@
-import { maxBy } from 'es-toolkit/array';
-import { z } from 'zod';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { z } from 'zod/v3';
 
 import type { Entitlement } from './entitlement';
 import { timestampSchema } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema, timestampSchema } from './fields';
 
@@ -12,7 +12,7 @@ export const recordBaseSchema = z.object({
 /** Replaces a deleted record, without its content. Only a dump's tombstone has a `revision`. */
 export const tombstoneSchema = recordBaseSchema.extend({
   deleted: z.literal(true),
-  revision: z.int().min(0).optional(),
+  revision: z.number().int().min(0).optional(),
 });
 
 export type RecordBase = z.infer<typeof recordBaseSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { localDateSchema, timestampSchema } from './fields';
 import { planFormSchema } from './plan';
@@ -18,7 +18,7 @@ export const COUNTED_BLIND_SPOT_KINDS = [
 
 /** Ids of hijacks, ritual logs or dumps. A cited entry may have been deleted since. */
 const entryIdsSchema = z.array(z.string());
-const countSchema = z.int().min(0);
+const countSchema = z.number().int().min(0);
 
 const triggerFindingSchema = z.object({
   label: z.string(),
@@ -89,7 +89,7 @@ export const analysisResultSchema = z.object({
   /** Null when the period has no hijack to plan for; `suggestion` then says what to log. */
   suggestedPlan: suggestedPlanSchema.nullable(),
   /** Has a key for each section without findings. */
-  emptySections: z.partialRecord(z.enum(REPORT_SECTIONS), emptySectionSchema),
+  emptySections: z.record(z.enum(REPORT_SECTIONS), emptySectionSchema),
 });
 
 export const reportSchema = recordBaseSchema.extend({

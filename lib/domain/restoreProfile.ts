@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { getAssignedRitualId, mergeAssignments, type Assignment } from './assignments';
 import { SLOTS } from './fields';

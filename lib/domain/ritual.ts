@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema, SLOTS, type Slot } from './fields';
 
@@ -18,8 +18,8 @@ export const ritualSchema = z.object({
   tips: z.array(z.string().min(1)).min(1),
   caution: z.string().min(1).nullable(),
   /** Overrides the bundled walkthrough audio. */
-  audioUrl: z.url().nullable(),
-  durationSec: z.int().positive(),
+  audioUrl: z.string().url().nullable(),
+  durationSec: z.number().int().positive(),
 });
 
 export type RitualGroup = z.infer<typeof ritualGroupSchema>;

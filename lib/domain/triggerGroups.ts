@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { computePhraseKeys, computeSubjectKeys } from './triggerMatching/wordingKeys';
 import type { TriggerMerge } from './triggerMerge';

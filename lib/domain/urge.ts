@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { createOptionalTextSchema } from './fields';
 import { MAX_TRIGGER_LENGTH } from './hijack';

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ServerFunctionError, type ServerFunctions } from '@/lib/services/serverFunctions';
 

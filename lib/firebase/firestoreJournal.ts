@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
@@ -20,7 +20,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { RECORD_SCHEMAS, type CollectionName } from '@/lib/domain/collections';
 import { profileSchema } from '@/lib/domain/profile';

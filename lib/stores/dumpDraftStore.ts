@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_DUMP_TEXT_LENGTH, type Dump, type DumpText } from '@/lib/domain/dump';

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { buildExportFile, buildExportFileName } from '@/lib/domain/exportFile';
 import type { RecordBase } from '@/lib/domain/record';

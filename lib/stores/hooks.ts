@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { createContext, useMemo, useState, useSyncExternalStore } from 'react';

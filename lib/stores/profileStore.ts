@@ -1,5 +1,5 @@
-import { union } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {

@@ -1,5 +1,6 @@
-import { groupBy } from 'es-toolkit/array';
-import { mapValues, pick } from 'es-toolkit/object';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 
 import {
   parseExportFile,

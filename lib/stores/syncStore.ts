@@ -1,5 +1,6 @@
-import { sum, sumBy } from 'es-toolkit/math';
-import { Mutex } from 'es-toolkit/promise';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { WriteDeniedError, type RemoteJournal } from '@/lib/services/remoteJournal';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { RecordBase } from '@/lib/domain/record';
 import { WriteDeniedError, type RemoteJournal } from '@/lib/services/remoteJournal';

@@ -1,6 +1,6 @@
-import { groupBy } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
-import { z } from 'zod';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { noop } from 'es-toolkit/function/noop';
+import { z } from 'zod/v3';
 
 import type { CollectionName } from '@/lib/domain/collections';
 import { getMonth, type RecordBase } from '@/lib/domain/record';

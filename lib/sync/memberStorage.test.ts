@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createMemoryStorage } from '@/tests/support/memoryStorage';
 import { failCalls, interceptNextCall } from '@/tests/support/syncDevice';

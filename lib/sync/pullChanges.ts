@@ -1,5 +1,5 @@
-import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { z } from 'zod/v3';
 
 import type { RemoteJournal, SyncPosition } from '@/lib/services/remoteJournal';
 

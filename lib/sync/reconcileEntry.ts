@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { isDump, type Dump } from '@/lib/domain/dump';
 import { mergeDumpContent } from '@/lib/domain/dumpMerge';

@@ -1,5 +1,5 @@
-import { Mutex } from 'es-toolkit/promise';
-import { z } from 'zod';
+import { Mutex } from 'es-toolkit/promise/mutex';
+import { z } from 'zod/v3';
 
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 
@@ -8,7 +8,7 @@ export const STORAGE_FORMAT_VERSION = 1;
 const envelopeSchema = z.object({ formatVersion: z.number(), value: z.unknown() });
 
 export interface StoredValueOptions<T> {
-  schema: z.ZodType<T>;
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>;
   /** The value of a key that does not exist. */
   initialValue: T;
   /** Called after the first successful read and after each successful write. */

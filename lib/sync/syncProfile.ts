@@ -1,7 +1,8 @@
-import { sortBy, union } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { union } from 'es-toolkit/array/union';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { z } from 'zod/v3';
 
 import { mergeAssignments, type Assignment } from '@/lib/domain/assignments';
 import { SLOTS, type Slot } from '@/lib/domain/fields';

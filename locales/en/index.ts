@@ -1,5 +1,6 @@
 import { account } from './account';
 import { appLock } from './appLock';
+import { calendar } from './calendar';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { dump } from './dump';
@@ -28,6 +29,7 @@ import { welcome } from './welcome';
 export const en = {
   account,
   appLock,
+  calendar,
   common,
   dashboard,
   dump,

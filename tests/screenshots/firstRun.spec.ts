@@ -1,5 +1,5 @@
-import { AppDriver } from '../browser/AppDriver';
 import { captureScreen, test, waitForToastToHide } from './captureScreen';
+import { AppDriver } from '../browser/AppDriver';
 
 const FIRESTORE_REQUESTS = '**/databases/**';
 

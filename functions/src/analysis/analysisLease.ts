@@ -10,7 +10,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getNextAnalysisAt } from '@/lib/domain/analysisEligibility';
 import { hasActiveEntitlement } from '@/lib/domain/entitlement';

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { getAnalysisPeriod } from '@/lib/domain/analysisEligibility';
 import { dumpSchema } from '@/lib/domain/dump';
@@ -20,7 +20,10 @@ function getToday(timezone: string, nowMs: number): string {
 }
 
 /** Skips the documents that fail `schema`, as devices do. A tombstone always fails it. */
-async function readRecords<T>(query: Query, schema: z.ZodType<T>): Promise<T[]> {
+async function readRecords<T>(
+  query: Query,
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>,
+): Promise<T[]> {
   const { docs: snapshots } = await query.get();
   return snapshots
     .map((snapshot) => schema.safeParse(snapshot.data()).data)

@@ -1,5 +1,5 @@
-import { uniq } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
 import { stemmer } from 'stemmer';
 
 import { foldText } from '../foldText';

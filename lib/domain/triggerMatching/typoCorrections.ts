@@ -3,7 +3,7 @@
  * accept only the errors that typing produces, and never a change to the first letter.
  */
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { isListedWord } from './wordClasses';
 

@@ -1,6 +1,6 @@
 /** Texts are matched by key, never pairwise, so matching is linear and merges do not chain. */
 
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { foldText } from '../foldText';
 import { extractTerms, NEGATION_TERM } from './extractTerms';
