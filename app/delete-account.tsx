@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '@/components/account/DeleteAccountScreen';
+export { AccountDeletionScreen as default } from '@/components/account/AccountDeletionScreen';

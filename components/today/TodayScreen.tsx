@@ -9,14 +9,14 @@ import { FloatingActions } from './FloatingActions';
 import { Greeting } from './Greeting';
 import { ReturnCard } from './ReturnCard';
 import { RitualCards } from './RitualCards';
-import { WeekStrip } from './WeekStrip';
+import { WeekDiscs } from './WeekDiscs';
 
 export function TodayScreen(): ReactNode {
   const [actionsHeight, setActionsHeight] = useState(0);
   return (
     <TabScreen tone="accent" overlay={<FloatingActions onHeightChange={setActionsHeight} />}>
       <Greeting />
-      <WeekStrip />
+      <WeekDiscs />
       <View className="gap-2.5" style={{ paddingBottom: actionsHeight }}>
         <TodaySafetyCard />
         <ReturnCard />

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotificationPermission, PushService, ReceivedPush } from '@/lib/services/pushService';
 
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export interface FakePushControls {
   /** Setting it is like changing the permission in Settings. */

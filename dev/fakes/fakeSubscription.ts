@@ -12,7 +12,7 @@ import type { RemoteJournal } from '@/lib/services/remoteJournal';
 import type { ServerFunctions } from '@/lib/services/serverFunctions';
 import type { SubscriptionService } from '@/lib/services/subscriptionService';
 
-export const FAKE_PLANS: SubscriptionPlan[] = [
+const FAKE_PLANS: SubscriptionPlan[] = [
   { id: 'yearly', period: 'yearly', priceText: '$39.99', price: 39.99, trialDayCount: 7 },
   { id: 'monthly', period: 'monthly', priceText: '$6.99', price: 6.99, trialDayCount: 7 },
 ];

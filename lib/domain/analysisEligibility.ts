@@ -1,9 +1,9 @@
 import { addLocalDays, DAY_MS } from './localDate';
 
-export const ANALYSIS_PERIOD_DAYS = 30;
+const ANALYSIS_PERIOD_DAYS = 30;
 export const MIN_ANALYSIS_ENTRY_COUNT = 5;
 export const MAX_ANALYSIS_ENTRY_COUNT = 200;
-export const ANALYSIS_INTERVAL_MS = DAY_MS;
+const ANALYSIS_INTERVAL_MS = DAY_MS;
 
 /** Both dates are included. */
 export interface AnalysisPeriod {
@@ -26,7 +26,7 @@ export function isInPeriod(localDate: string, period: AnalysisPeriod): boolean {
   return localDate >= period.periodStart && localDate <= period.periodEnd;
 }
 
-export function countPeriodEntries(entries: CountedEntries, period: AnalysisPeriod): number {
+function countPeriodEntries(entries: CountedEntries, period: AnalysisPeriod): number {
   return [entries.ritualLogs, entries.hijacks, entries.dumps].flatMap((collection) =>
     collection.filter((entry) => isInPeriod(entry.localDate, period)),
   ).length;

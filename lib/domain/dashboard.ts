@@ -8,8 +8,8 @@ import { isSlotDone, isSlotOutstanding, type SlotHistory } from './slotState';
 import type { TriggerMerge } from './triggerMerge';
 import { rankTriggers } from './triggerRanking';
 
-export const FULL_DAY_COUNT = 30;
-export const FREE_DAY_COUNT = 7;
+const FULL_DAY_COUNT = 30;
+const FREE_DAY_COUNT = 7;
 const WEEK_COUNT = 8;
 const TOP_TRIGGER_COUNT = 3;
 

@@ -7,7 +7,7 @@ import type { Profile, ReminderTimes } from './profile';
 import { buildSlotHistory, isSlotDone, type SlotLog } from './slotState';
 
 /** Two reminders a day stay well under the 64 pending notifications that iOS keeps. */
-export const LOCAL_REMINDER_DAY_COUNT = 14;
+const LOCAL_REMINDER_DAY_COUNT = 14;
 
 /** The end of the `night` day period, during which Today still offers last night's ritual. */
 const NIGHT_END_TIME = '04:00';

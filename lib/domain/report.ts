@@ -10,11 +10,7 @@ export const REPORT_SECTIONS = ['triggers', 'loops', 'blindSpots', 'ritualEffect
 export const TESTED_BLIND_SPOT_KINDS = ['timeOfDay', 'dayOfWeek', 'missedRitual'] as const;
 
 /** Kinds that state counts and claim nothing beyond them. */
-export const COUNTED_BLIND_SPOT_KINDS = [
-  'moodMismatch',
-  'unnamedEmotion',
-  'unwrittenTrigger',
-] as const;
+const COUNTED_BLIND_SPOT_KINDS = ['moodMismatch', 'unnamedEmotion', 'unwrittenTrigger'] as const;
 
 /** Ids of hijacks, ritual logs or dumps. A cited entry may have been deleted since. */
 const entryIdsSchema = z.array(z.string());

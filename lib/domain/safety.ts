@@ -1,9 +1,9 @@
-import { ACTION_RULES, OVERRIDE_RULES } from './safetyActionRules';
-import { IDEATION_RULES } from './safetyIdeationRules';
-import { IDIOM_RULES } from './safetyIdioms';
-import { compileRules } from './safetyMatcher';
-import { createSpellingNormalizer } from './safetySpelling';
-import { tokenizeText, type Token } from './safetyTokenizer';
+import { ACTION_RULES, OVERRIDE_RULES } from './safetyMatching/actionRules';
+import { IDEATION_RULES } from './safetyMatching/ideationRules';
+import { IDIOM_RULES } from './safetyMatching/idioms';
+import { compileRules } from './safetyMatching/matcher';
+import { createSpellingNormalizer } from './safetyMatching/spelling';
+import { tokenizeText, type Token } from './safetyMatching/tokenizer';
 
 const overrideMatcher = compileRules(OVERRIDE_RULES);
 const idiomMatcher = compileRules(IDIOM_RULES);

@@ -16,14 +16,14 @@ const RECENT_DAY_COUNT = 30;
 
 export type LoadStatus = 'loading' | 'loaded' | 'failed';
 
-export interface LoadingState {
+export interface JournalLoadState {
   recentStatus: LoadStatus;
   historyStatus: LoadStatus;
 }
 
 /** Both actions resolve to whether every key was read. Calling one again retries the failed keys. */
 export interface LoadingStore {
-  state: StoreApi<LoadingState>;
+  state: StoreApi<JournalLoadState>;
   /** Reads what Today needs from the device. */
   loadRecent(): Promise<boolean>;
   /** Reads everything from the device. */
@@ -45,7 +45,7 @@ export function createLoadingStore({
   getNowMs,
   reportError,
 }: LoadingStoreOptions): LoadingStore {
-  const state = createStore<LoadingState>(() => ({
+  const state = createStore<JournalLoadState>(() => ({
     recentStatus: 'loading',
     historyStatus: 'loading',
   }));
@@ -61,7 +61,7 @@ export function createLoadingStore({
     await waitForAll([profile.local.read(), ...monthReads]);
   }
 
-  async function loadKeys(statusKey: keyof LoadingState, firstMonth: string): Promise<boolean> {
+  async function loadKeys(statusKey: keyof JournalLoadState, firstMonth: string): Promise<boolean> {
     if (state.getState()[statusKey] === 'loaded') return true;
     try {
       await readKeys(firstMonth);

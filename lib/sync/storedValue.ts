@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ formatVersion: z.number(), value: z.unknown() });
 

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import {
   advanceTime,
   fillField,
+  getButton,
   launchApp,
   listUploadedRecords,
   logHijack,

@@ -1,5 +1,5 @@
-import type { Token } from './safetyTokenizer';
-import { CLAUSE_BOUNDARY_WORDS } from './safetyWordForms';
+import type { Token } from './tokenizer';
+import { CLAUSE_BOUNDARY_WORDS } from './wordForms';
 
 /**
  * Comma-separated terms of lower-case words without apostrophes or filler words. A base form also

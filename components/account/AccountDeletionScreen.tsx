@@ -19,7 +19,7 @@ import { ExportRow } from './ExportRow';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-export function DeleteAccountScreen(): ReactNode {
+export function AccountDeletionScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const stores = useStores();

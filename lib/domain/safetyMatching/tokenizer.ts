@@ -1,5 +1,5 @@
-import type { NormalizedWord } from './safetySpelling';
-import { FILLER_WORDS, SPELLING_BY_VARIANT } from './safetyWordForms';
+import type { NormalizedWord } from './spelling';
+import { FILLER_WORDS, SPELLING_BY_VARIANT } from './wordForms';
 
 /** Punctuation, an emoji or a line break ends a clause; `.`, `!` and `?` also end a sentence. */
 export type Token = NormalizedWord & { endsClause: boolean; endsSentence: boolean };

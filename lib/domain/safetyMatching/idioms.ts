@@ -4,8 +4,8 @@
  * so gaps stay short.
  */
 
-import { matchAdjacent, matchInOrder, type Rule } from './safetyMatcher';
-import { BODY_PART, HARM, IMPACT } from './safetyWordClasses';
+import { matchAdjacent, matchInOrder, type Rule } from './matcher';
+import { BODY_PART, HARM, IMPACT } from './wordClasses';
 
 const INJURY = `${HARM}, ${IMPACT}`;
 const INJURED_PART = `myself, ${BODY_PART}`;

@@ -12,7 +12,7 @@ import { useSlotHistory } from '@/lib/stores/hooks';
 
 import { HalfDisc } from './HalfDisc';
 
-export function WeekStrip(): ReactNode {
+export function WeekDiscs(): ReactNode {
   const { t } = useTranslation();
   const { firstWeekdayIndex, formatLongDate } = useDateFormat();
   const history = useSlotHistory();

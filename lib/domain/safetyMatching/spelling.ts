@@ -4,7 +4,7 @@ import {
   LONG_KEYWORDS,
   SPELLING_BY_VARIANT,
   STEM_BY_IRREGULAR_FORM,
-} from './safetyWordForms';
+} from './wordForms';
 
 /** A word in standard spelling and its base form. The stem of every number is `#`. */
 export type NormalizedWord = { word: string; stem: string };

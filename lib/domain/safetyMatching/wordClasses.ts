@@ -1,11 +1,11 @@
-/** The word classes that several rules share. `WordClass` in safetyMatcher.ts gives the notation. */
+/** The word classes that several rules share. `WordClass` in matcher.ts gives the notation. */
 
 export const WISH = `want, wish, hope, pray, beg, long for, long to, crave, yearn, need, ready,
   deserve, urge, impulse, itch to, tempt, temptation, desire, rather, prefer, feel like, id like,
   would like, id love, would love, welcome, look forward to, cant wait, if only, why cant i, why couldnt it, let me,
   please, give anything, wouldnt mind, desperate`;
 
-export const INTENT = `plan, decide, choose, intend, prepare, going to, about to, try, attempt,
+const INTENT = `plan, decide, choose, intend, prepare, going to, about to, try, attempt,
   should, might, could, will, ill, as well, close to, time to, guts, courage, brave enough, almost,
   nearly, tell me to, how to, way to`;
 

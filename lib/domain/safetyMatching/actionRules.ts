@@ -1,6 +1,6 @@
 /** Rules for methods, plans and self-injury, as combinations of word classes. */
 
-import { matchAdjacent, matchInOrder, matchNear, type Rule } from './safetyMatcher';
+import { matchAdjacent, matchInOrder, matchNear, type Rule } from './matcher';
 import {
   BLADE,
   BODY_PART,
@@ -17,7 +17,7 @@ import {
   WEARINESS,
   WISH,
   WOUND,
-} from './safetyWordClasses';
+} from './wordClasses';
 
 const METHOD_RULES = [
   matchInOrder(2, 'jump, leap, step off, throw myself, drive off, walk off', HEIGHT),

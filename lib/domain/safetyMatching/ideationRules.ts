@@ -1,6 +1,6 @@
 /** Rules for thoughts and wishes about death, as combinations of word classes. */
 
-import { matchAdjacent, matchInOrder, matchNear, type Rule } from './safetyMatcher';
+import { matchAdjacent, matchInOrder, matchNear, type Rule } from './matcher';
 import {
   ABSENCE,
   APPROVAL,
@@ -19,7 +19,7 @@ import {
   VEHICLE,
   WEARINESS,
   WISH,
-} from './safetyWordClasses';
+} from './wordClasses';
 
 const KEYWORD_RULES = [
   matchAdjacent(`suicide, suicidal, suicidality, ideation, passive si, active si, si thoughts, kms,
