@@ -31,7 +31,7 @@ const RECORD_BUILDERS = {
 };
 
 export function listRecordFields(collectionName) {
-  return Object.keys(RECORD_SCHEMAS[collectionName].shape);
+  return Object.keys(RECORD_SCHEMAS[collectionName].parse(RECORD_BUILDERS[collectionName]()));
 }
 
 /** Returns clients, an unwritten `record` with `fields`, and the `edit` and `tombstone` after it. */

@@ -15,4 +15,9 @@ const devSources = sources.filter((source) => source.startsWith('/dev/'));
 if (devSources.length > 0)
   throw new Error(`The production bundle contains ${devSources.join(', ')}`);
 
-console.log(`None of the production bundle's ${sources.length} sources is in dev/.`);
+// Some Metro options, such as Expo's tree shaking, drop NativeWind's styles without an error.
+if (!readFileSync(findBundleFile('.js'), 'utf8').includes('"rounded-card":')) {
+  throw new Error('The production bundle has no style rule for the class rounded-card');
+}
+
+console.log(`The production bundle has its styles, and none of its ${sources.length} sources is in dev/.`);
