@@ -11,35 +11,34 @@ import type { ChartPoint } from '@/lib/domain/dashboard';
 import { ChartCard, type VisiblePoint } from './ChartCard';
 import { BARE_CHART_OPTIONS } from './chartOptions';
 
-const PLOT_HEIGHT = 48;
+const PLOT_HEIGHT = 54;
 const LABEL_HEIGHT = 20;
 const POINT_RADIUS = 3;
 
 function renderLine(counts: number[], width: number, selectedIndex: number): ReactNode {
   const columnWidth = width / counts.length;
   const maxValue = Math.max(...counts, 1);
-  const data = counts.map((value, index) => ({
-    value,
+  // The chart clips at its baseline, so zero is drawn one point radius above it.
+  const getHeight = (count: number): number =>
+    POINT_RADIUS + (PLOT_HEIGHT - POINT_RADIUS) * (count / maxValue);
+  const data = counts.map((count, index) => ({
+    value: getHeight(count),
     dataPointColor: index === selectedIndex ? COLORS.textPrimary : COLORS.hijack,
   }));
   return (
-    <View
-      className="overflow-hidden"
-      style={{ height: LABEL_HEIGHT + PLOT_HEIGHT + POINT_RADIUS * 2 }}
-    >
+    <View className="overflow-hidden" style={{ height: LABEL_HEIGHT + PLOT_HEIGHT }}>
       <LineChart
         {...BARE_CHART_OPTIONS}
         data={data}
         width={width}
         height={PLOT_HEIGHT}
         yAxisExtraHeight={LABEL_HEIGHT}
-        maxValue={maxValue}
+        maxValue={PLOT_HEIGHT}
         spacing={columnWidth}
         initialSpacing={columnWidth / 2}
         color={COLORS.hijack}
         thickness={2}
         dataPointsRadius={POINT_RADIUS}
-        overflowBottom={POINT_RADIUS * 2}
         areaChart
         startFillColor={COLORS.hijack}
         endFillColor={COLORS.hijack}
@@ -53,7 +52,7 @@ function renderLine(counts: number[], width: number, selectedIndex: number): Rea
             variant="tab"
             color="textSecondary"
             className="flex-1 text-center"
-            style={{ marginTop: PLOT_HEIGHT * (1 - count / maxValue) }}
+            style={{ marginTop: PLOT_HEIGHT - getHeight(count) }}
           >
             {count}
           </AppText>

@@ -16,7 +16,8 @@ export function NewHijackScreen(): ReactNode {
 
   const initialValues = {
     ...toOccurrence(openedAt),
-    trigger,
+    // A link that repeats the parameter gives an array.
+    trigger: String(trigger),
     behaviour: '',
     aftermath: '',
     intensity: DEFAULT_INTENSITY,

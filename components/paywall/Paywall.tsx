@@ -7,23 +7,19 @@ import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { ErrorContent, LoadingContent } from '@/components/shared/ContentStates';
-import { RowContent } from '@/components/shared/ListRow';
+import { FieldError } from '@/components/shared/FieldError';
 import { NavigationHeader, PageTitle } from '@/components/shared/NavigationHeader';
 import { Screen } from '@/components/shared/Screen';
 import { TextLink } from '@/components/shared/TextLink';
 import { useToast } from '@/components/shared/Toast';
+import { useIsCompact } from '@/components/shared/useIsCompact';
 import type { SubscriptionPlan } from '@/lib/domain/subscriptionPlan';
 import { useIsOffline } from '@/lib/stores/deviceState';
 import { useStores } from '@/lib/stores/hooks';
 import type { SubscriptionOutcome } from '@/lib/stores/subscriptionStore';
 
+import { BenefitList } from './BenefitList';
 import { PlanOptions } from './PlanOptions';
-
-const BENEFITS = [
-  { key: 'analysis', icon: 'git-network-outline', tone: 'insight' },
-  { key: 'walkthroughs', icon: 'headset-outline', tone: 'evening' },
-  { key: 'history', icon: 'stats-chart-outline', tone: 'morning' },
-] as const;
 
 interface PurchaseActionProps {
   plan: SubscriptionPlan;
@@ -54,8 +50,9 @@ function PurchaseAction({ plan, isBusy, onPress }: PurchaseActionProps): ReactNo
 export function Paywall(): ReactNode {
   const { t } = useTranslation();
   const { subscription } = useStores();
-  const { plansStatus, plans, pendingAction } = useStore(subscription.state);
+  const { plansStatus, plans, pendingAction, outcome } = useStore(subscription.state);
   const isOffline = useIsOffline();
+  const isCompact = useIsCompact();
   const showToast = useToast();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
   const chosenPlan = plans.find((plan) => plan.id === chosenPlanId) ?? plans.at(0);
@@ -65,8 +62,8 @@ export function Paywall(): ReactNode {
     if (!isOffline) void subscription.loadPlans();
   }, [subscription, isOffline]);
 
-  function showOutcome(outcome: SubscriptionOutcome): void {
-    showToast(t(`paywall.outcomes.${outcome}`), outcome === 'entitled' ? 'success' : 'error');
+  function confirmEntitlement(result: SubscriptionOutcome): void {
+    if (result === 'entitled') showToast(t('paywall.outcomes.entitled'));
   }
 
   function renderPlans(): ReactNode {
@@ -92,16 +89,19 @@ export function Paywall(): ReactNode {
       variant="body"
       color="textSecondary"
       label={pendingAction === 'restore' ? t('paywall.restoring') : t('paywall.restore')}
-      onPress={() => subscription.restore().then(showOutcome)}
+      onPress={() => subscription.restore().then(confirmEntitlement)}
     />
   );
   const footer = (
     <>
+      {outcome !== null && outcome !== 'entitled' && (
+        <FieldError message={t(`paywall.outcomes.${outcome}`)} />
+      )}
       {canPurchase && (
         <PurchaseAction
           plan={chosenPlan}
           isBusy={pendingAction === 'purchase'}
-          onPress={() => subscription.startTrial(chosenPlan.id).then(showOutcome)}
+          onPress={() => subscription.startTrial(chosenPlan.id).then(confirmEntitlement)}
         />
       )}
       <LegalLinks />
@@ -115,17 +115,9 @@ export function Paywall(): ReactNode {
       footer={footer}
     >
       <PageTitle title={t('paywall.title')} />
-      <View className="gap-3.5">
-        {BENEFITS.map(({ key, icon, tone }) => (
-          <RowContent
-            key={key}
-            icon={icon}
-            tone={tone}
-            {...t(`paywall.benefits.${key}`, { returnObjects: true })}
-          />
-        ))}
-      </View>
+      {!isCompact && <BenefitList />}
       {renderPlans()}
+      {isCompact && <BenefitList />}
       <AppText variant="caption" color="textSecondary" className="text-center">
         {t('paywall.freeNotice')}
       </AppText>

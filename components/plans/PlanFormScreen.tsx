@@ -78,7 +78,6 @@ function PlanForm({ initialValues, plan }: PlanFormProps): ReactNode {
         lengthLimit={MAX_PLAN_ACTION_LENGTH}
         requiredMessage={t('plans.actionRequired')}
         autoCapitalize="none"
-        multiline
       />
       <FormSafetyCard control={form.control} />
     </FormScreen>

@@ -32,7 +32,7 @@ export function IdentityFields({ form }: { form: UseFormReturn<IdentityFormValue
         label={t('profile.shadow')}
         placeholder={t('profile.shadowPlaceholder')}
         lengthLimit={MAX_SHADOW_DESCRIPTION_LENGTH}
-        multiline
+        isParagraph
       />
       <FormSafetyCard control={form.control} />
     </>

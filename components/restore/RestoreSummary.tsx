@@ -46,6 +46,12 @@ export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactN
               )
             );
           })}
+          {preview.skippedReportCount > 0 && (
+            <SummaryLine
+              label={t('restore.collections.reports')}
+              detail={t('restore.skippedCount', { count: preview.skippedReportCount })}
+            />
+          )}
           {hasProfileChanges && (
             <SummaryLine
               label={t('restore.collections.profile')}

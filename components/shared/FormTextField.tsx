@@ -6,6 +6,8 @@ import { TextField, type TextFieldProps } from './TextField';
 
 /** The character count appears from this fraction of the limit. */
 const COUNTER_THRESHOLD = 0.8;
+/** A field with a higher limit wraps and grows, so that all of its text can be read. */
+const MAX_SINGLE_LINE_LENGTH = 40;
 
 export interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;
@@ -37,7 +39,8 @@ export function FormTextField<Values extends FieldValues>({
             ref={ref}
             value={text}
             onChangeText={onChange}
-            suffix={
+            multiline={lengthLimit > MAX_SINGLE_LINE_LENGTH}
+            hint={
               length >= lengthLimit * COUNTER_THRESHOLD ? `${length}/${lengthLimit}` : undefined
             }
             error={fieldState.invalid || length > lengthLimit ? errorMessage : undefined}

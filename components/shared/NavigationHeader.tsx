@@ -46,7 +46,7 @@ export function PageTitle({ title, description }: PageTitleProps): ReactNode {
 
 export function TabTitle({ title }: { title: string }): ReactNode {
   return (
-    <AppText role="heading" variant="display" className="pt-7">
+    <AppText role="heading" variant="display" numberOfLines={3} className="pt-7">
       {title}
     </AppText>
   );

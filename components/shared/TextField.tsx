@@ -1,5 +1,5 @@
 import { useState, type ElementType, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLORS, RADII, TEXT_VARIANTS, type ColorName } from '@/constants/theme';
 
@@ -23,14 +23,26 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   isLabelHidden?: boolean;
   tone?: ColorName;
   icon?: IconName;
-  /** Short text at the end of the field, such as a character count. */
-  suffix?: string;
+  /** Short text under the field, such as a character count. */
+  hint?: string;
   error?: string;
   /** Focuses the next field when Return is pressed. */
   onNext?: () => void;
+  /** Makes a `multiline` field taller, with Return starting a new line. */
+  isParagraph?: boolean;
   /** `BottomSheetTextInput` inside a sheet, so that the sheet rises with the keyboard. */
   InputComponent?: ElementType;
   ref?: Ref<TextInput>;
+}
+
+function buildReturnKeyProps(onNext: (() => void) | undefined): TextInputProps {
+  const doneProps = {
+    returnKeyType: 'done',
+    blurOnSubmit: true,
+    onSubmitEditing: Keyboard.dismiss,
+  } as const;
+  if (!onNext) return doneProps;
+  return { ...doneProps, returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext };
 }
 
 export function TextField({
@@ -38,9 +50,10 @@ export function TextField({
   isLabelHidden = false,
   tone = 'accent',
   icon,
-  suffix,
+  hint,
   error,
   onNext,
+  isParagraph = false,
   InputComponent = TextInput,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -61,26 +74,21 @@ export function TextField({
         <InputComponent
           aria-label={label}
           keyboardAppearance="dark"
-          returnKeyType={inputProps.multiline ? 'default' : 'done'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={COLORS.textTertiary}
           selectionColor={COLORS[tone]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[INPUT_STYLE, inputProps.multiline && { minHeight: 116 }]}
-          {...(onNext && {
-            returnKeyType: 'next',
-            submitBehavior: 'submit',
-            onSubmitEditing: onNext,
-          })}
+          style={[INPUT_STYLE, isParagraph && { minHeight: 116 }]}
+          {...(!isParagraph && buildReturnKeyProps(onNext))}
           {...inputProps}
         />
-        {suffix !== undefined && (
-          <AppText variant="caption" color="textTertiary">
-            {suffix}
-          </AppText>
-        )}
       </View>
+      {hint !== undefined && (
+        <AppText variant="caption" color="textTertiary" className="-mt-1 text-right">
+          {hint}
+        </AppText>
+      )}
       <FieldError message={error} />
     </View>
   );

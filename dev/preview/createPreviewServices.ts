@@ -11,18 +11,26 @@ import { IframeRichEditor } from './IframeRichEditor';
 /** Defines two methods that the bottom sheet's text input calls and react-native-web lacks. */
 function defineSheetInputMethods(): void {
   Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.querySelector('input:focus'),
+    currentlyFocusedInput: () => document.querySelector('textarea:focus'),
   });
-  Object.assign(HTMLInputElement.prototype, {
-    getScrollableNode(this: HTMLInputElement): HTMLInputElement {
+  Object.assign(HTMLTextAreaElement.prototype, {
+    getScrollableNode(this: HTMLTextAreaElement): HTMLTextAreaElement {
       return this;
     },
   });
 }
 
+/** Makes a multiline input grow with its text, as it does on iOS. */
+function enableTextAreaGrowth(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('textarea { field-sizing: content }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Returns browser stand-ins for the phone's native modules. */
 export function createPreviewServices(push: FakePush): DeviceServices {
   defineSheetInputMethods();
+  enableTextAreaGrowth();
   return {
     push,
     reminderScheduler: createFakeReminderScheduler(),

@@ -19,7 +19,7 @@ export const dashboard = {
   },
   triggers: {
     title: 'Top triggers · {{dayCount}} days',
-    empty: 'No hijacks in this stretch. When one happens, log it, and its trigger shows here.',
+    empty: 'No hijacks logged in this stretch.',
     link: 'See all',
     linkLabel: 'See all triggers, or merge two',
   },

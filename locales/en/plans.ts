@@ -1,6 +1,7 @@
 export const plans = {
   title: 'if-then plans',
   write: 'Write a plan',
+  active: 'Active',
   archived: 'Archived',
   empty: {
     title: 'Decide before the Shadow does.',

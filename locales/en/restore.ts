@@ -42,6 +42,7 @@ export const restore = {
     plans: 'Plans',
     customRituals: 'Your own rituals',
     triggerMerges: 'Merged triggers',
+    reports: 'Reports',
     profile: 'Profile',
   },
   counts: {
@@ -50,6 +51,7 @@ export const restore = {
     presentCount: '{{count}} already here',
     deletedCount: '{{count}} deleted since',
   },
+  skippedCount: '{{count}} left out',
   profileChanges: 'Fills in your ritual history and Shadow description',
   nothingNew: 'There is nothing new to restore.',
   exclusions: 'Reports and subscriptions are never restored from a file.',

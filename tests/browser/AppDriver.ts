@@ -143,7 +143,9 @@ export class AppDriver {
   async logHijack(trigger, behaviour) {
     await this.pressButton('I got hijacked');
     await this.fillField('Trigger', trigger);
-    await this.fillField('What the Shadow did', behaviour);
+    await this.page.keyboard.press('Enter');
+    await expect(this.getControl('textbox', 'What the Shadow did')).toBeFocused();
+    await this.page.keyboard.insertText(behaviour);
     await this.pressButton('Save');
     await expect(this.getButton('I got hijacked')).toBeVisible();
   }

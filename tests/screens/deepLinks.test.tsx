@@ -39,3 +39,8 @@ test('a link to /hijack starts a new hijack while another is being edited', asyn
     screen.getByDisplayValue('unsaved edit', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
 });
+
+test('a link with a repeated parameter still opens the form', async () => {
+  await launchApp({ url: '/hijack?trigger=rain&trigger=traffic' });
+  expect(screen.getByLabelText('Trigger')).toHaveDisplayValue('rain,traffic');
+});

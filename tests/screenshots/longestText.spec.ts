@@ -27,6 +27,7 @@ test('longest profile and ritual texts', async ({ app }) => {
   await app.pressButton('Save');
   await app.pressButton(/^an unusually/);
   await app.pressButton('Set as morning');
+  await app.waitForText(/is now your morning ritual/);
   await waitForToastToHide(app);
   await captureScreen(app, 'long-ritual');
   await app.pressButton('Back');
