@@ -20,4 +20,6 @@ if (!readFileSync(findBundleFile('.js'), 'utf8').includes('"rounded-card":')) {
   throw new Error('The production bundle has no style rule for the class rounded-card');
 }
 
-console.log(`The production bundle has its styles, and none of its ${sources.length} sources is in dev/.`);
+console.log(
+  `The production bundle has its styles, and none of its ${sources.length} sources is in dev/.`,
+);
