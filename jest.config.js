@@ -23,6 +23,7 @@ const iosProject = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   // With an empty cache, the first screen test also transforms React Native and every route.
   testTimeout: 300_000,
   projects: [
