@@ -4,9 +4,6 @@ import { defineConfig } from '@playwright/test';
 
 const EXPORT_ADDRESS = '127.0.0.1:8090';
 
-/** Set PREVIEW_URL to test a running `npm run dev` instead of the exported preview. */
-const PREVIEW_URL = process.env.PREVIEW_URL;
-
 const PHONES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -19,7 +16,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: PREVIEW_URL ?? `http://${EXPORT_ADDRESS}`,
+    baseURL: `http://${EXPORT_ADDRESS}`,
     viewport: PHONES[0].viewport,
     locale: 'en-GB',
     actionTimeout: 20_000,
@@ -40,11 +37,9 @@ export default defineConfig({
       use: { viewport, deviceScaleFactor: 2 },
     })),
   ],
-  webServer: PREVIEW_URL
-    ? undefined
-    : {
-        command: `serve dev/dist --single --no-clipboard --listen tcp://${EXPORT_ADDRESS}`,
-        url: `http://${EXPORT_ADDRESS}`,
-        env: { NO_UPDATE_CHECK: '1' },
-      },
+  webServer: {
+    command: `serve dev/dist --single --no-clipboard --listen tcp://${EXPORT_ADDRESS}`,
+    url: `http://${EXPORT_ADDRESS}`,
+    env: { NO_UPDATE_CHECK: '1' },
+  },
 });
