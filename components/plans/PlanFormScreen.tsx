@@ -11,6 +11,7 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { RecordLoader } from '@/components/shared/RecordLoader';
 import { useToast } from '@/components/shared/Toast';
+import { useTextParam } from '@/components/shared/useTextParam';
 import { MAX_TRIGGER_LENGTH } from '@/lib/domain/hijack';
 import { toLocalDate } from '@/lib/domain/localDate';
 import {
@@ -86,11 +87,9 @@ function PlanForm({ initialValues, plan }: PlanFormProps): ReactNode {
 
 /** `id` edits a plan; `trigger` and `action` prefill a new one. */
 export function PlanFormScreen(): ReactNode {
-  const {
-    id,
-    trigger = '',
-    action = '',
-  } = useLocalSearchParams<{ id?: string; trigger?: string; action?: string }>();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const trigger = useTextParam('trigger');
+  const action = useTextParam('action');
   if (!id) return <PlanForm initialValues={{ trigger, action }} />;
   return (
     <RecordLoader collectionName="plans" id={id}>

@@ -80,3 +80,12 @@ test('a resisted urge is editable from the Log', async () => {
   await pressButton('Save');
   expect(getButton('Urge resisted')).toHaveTextContent(/bad sleep/);
 });
+
+test('a trigger that looks URL-encoded reaches the hijack form unchanged', async () => {
+  const trigger = 'the link to shop/big%20sale';
+  await launchApp({ url: '/urge', hijacks: [buildHijack({ trigger })] });
+  await pressControl('checkbox', trigger);
+  await pressButton('Skip the pause');
+  await pressButton('It got me');
+  expect(screen.getByLabelText('Trigger')).toHaveDisplayValue(trigger);
+});
