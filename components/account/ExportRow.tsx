@@ -6,17 +6,17 @@ import { useToast } from '@/components/shared/Toast';
 import { useAction } from '@/components/shared/useAction';
 import { useServices } from '@/lib/services/services';
 import { exportJournal } from '@/lib/stores/exportJournal';
-import { useStores, useSyncState } from '@/lib/stores/hooks';
+import { useStores } from '@/lib/stores/hooks';
 
 export function ExportRow(): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
   const stores = useStores();
   const showToast = useToast();
-  const isDownloading = useSyncState((state) => state.download !== null);
 
   const sharing = useAction(async () => {
-    if (isDownloading) return showToast(t('account.export.incomplete'), 'error');
+    const isJournalComplete = await stores.sync.isFirstDownloadComplete();
+    if (!isJournalComplete) return showToast(t('account.export.incomplete'), 'error');
     const { fileName, text } = await exportJournal(stores, new Date());
     await files.shareJsonFile(fileName, text);
   }, t('account.export.failed'));

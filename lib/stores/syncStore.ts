@@ -39,6 +39,8 @@ export interface SyncStore {
   flush(): Promise<boolean>;
   /** Flushes, then pulls every collection. */
   sync(): Promise<boolean>;
+  /** Resolves to whether this device has ever held all of the server's records. */
+  isFirstDownloadComplete(): Promise<boolean>;
   requestUpload(delayMs: number): void;
   /** Enables uploads after saves and retries with backoff. Returns the function that disables them. */
   startTimers(): () => void;
@@ -182,6 +184,7 @@ export function createSyncStore({
     state,
     flush,
     sync,
+    isFirstDownloadComplete: async () => (await pullState.read()).isFirstDownloadComplete,
     requestUpload(delayMs) {
       updatePendingCount();
       uploadTimer.schedule(delayMs);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTestCredential } from '@/dev/testLogins';
-import { buildHijack } from '@/tests/support/records';
+import { buildHijack, USER_ID } from '@/tests/support/records';
 
 import {
   emitEvent,
@@ -11,6 +11,7 @@ import {
   logHijack,
   openTab,
   pressButton,
+  restartApp,
   setConnected,
 } from './support';
 
@@ -49,6 +50,21 @@ test('an offline export includes unsynced entries', async () => {
     formatVersion: 1,
     collections: { hijacks: [{ trigger: 'late email' }] },
   });
+});
+
+test('an export is refused while an interrupted first download is incomplete', async () => {
+  const services = await launchApp({ isSignedIn: false, hijacks: [buildHijack()] });
+  jest
+    .spyOn(services.createRemoteJournal(USER_ID), 'listChanges')
+    .mockRejectedValue(new Error('The request timed out'));
+  await pressButton('Sign in with Apple');
+  await setConnected(false);
+  await restartApp(services, '/profile');
+
+  await pressButton('Export your journal');
+
+  expect(services.files.shareJsonFile).not.toHaveBeenCalled();
+  expect(screen.getByRole('alert', { name: /still downloading/ })).toBeVisible();
 });
 
 describe('signing out', () => {
