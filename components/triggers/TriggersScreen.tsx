@@ -11,11 +11,14 @@ import { ListRow } from '@/components/shared/ListRow';
 import { NavigationHeader, PageTitle } from '@/components/shared/NavigationHeader';
 import { RadioMark } from '@/components/shared/RadioMark';
 import { ScreenBackground, ScreenFooter } from '@/components/shared/Screen';
+import { SectionTitle } from '@/components/shared/Section';
 import { useToast } from '@/components/shared/Toast';
 import { useAction } from '@/components/shared/useAction';
 import { PAGE_PADDING } from '@/constants/layout';
+import { filterByFreePeriod } from '@/lib/domain/dashboard';
 import { rankTriggers } from '@/lib/domain/triggerRanking';
-import { createRecordId, useRecords, useStores } from '@/lib/stores/hooks';
+import { useToday } from '@/lib/stores/clock';
+import { createRecordId, useIsSubscribed, useRecords, useStores } from '@/lib/stores/hooks';
 
 import { MergeList } from './MergeList';
 
@@ -25,7 +28,12 @@ export function TriggersScreen(): ReactNode {
   const showToast = useToast();
   const hijacks = useRecords('hijacks');
   const merges = useRecords('triggerMerges');
-  const groups = useMemo(() => rankTriggers(hijacks, merges), [hijacks, merges]);
+  const isSubscribed = useIsSubscribed();
+  const today = useToday();
+  const groups = useMemo(
+    () => rankTriggers(isSubscribed ? hijacks : filterByFreePeriod(hijacks, today), merges),
+    [isSubscribed, hijacks, today, merges],
+  );
   const [selectedLabels, setSelectedLabels] = useState<string[]>([]);
 
   const merging = useAction(async () => {
@@ -48,9 +56,12 @@ export function TriggersScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: PAGE_PADDING }}
         ListHeaderComponent={
-          <View className="gap-5 pb-5">
+          <View className="gap-5 pb-2.5">
             <PageTitle title={t('triggers.title')} description={t('triggers.description')} />
             <MergeList merges={merges} />
+            <SectionTitle
+              title={isSubscribed ? t('triggers.fullPeriod') : t('triggers.freePeriod')}
+            />
           </View>
         }
         ListEmptyComponent={

@@ -78,6 +78,14 @@ function countHijacksPerWeek({
   });
 }
 
+/** Returns the entries of the last 7 days, which are all that free mode may rank. */
+export function filterByFreePeriod<T extends { localDate: string }>(
+  entries: readonly T[],
+  today: string,
+): T[] {
+  return filterByDate(entries, addLocalDays(today, 1 - FREE_DAY_COUNT), today);
+}
+
 export function computeDashboard(input: DashboardInput): Dashboard {
   const { history, hijacks, urges, merges, today, isSubscribed } = input;
   const dayCount = isSubscribed ? FULL_DAY_COUNT : FREE_DAY_COUNT;

@@ -100,3 +100,15 @@ describe('after merging two triggers', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 });
+
+test.each([
+  ['a free member', {}, '1 hijack'],
+  ['a subscriber', SUBSCRIBED, '2 hijacks'],
+])('the trigger list counts only the days that %s may see', async (_, profile, expectedText) => {
+  const hijacks = [
+    buildHijack({ localDate: '2027-02-03' }),
+    buildHijack({ localDate: '2027-02-04' }),
+  ];
+  await launchApp({ url: '/triggers', now: '2027-02-10T08:00', profile, hijacks });
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
