@@ -13,7 +13,6 @@ import {
   hijackFormSchema,
   MAX_AFTERMATH_LENGTH,
   MAX_BEHAVIOUR_LENGTH,
-  MAX_TRIGGER_LENGTH,
   type HijackFormValues,
 } from '@/lib/domain/hijack';
 import { useStores } from '@/lib/stores/hooks';
@@ -21,6 +20,7 @@ import { useStores } from '@/lib/stores/hooks';
 import { HijackTimeChip } from './HijackTimeChip';
 import { SuggestedTextField } from './SuggestedTextField';
 import { TagEditor } from './TagEditor';
+import { TriggerField } from './TriggerField';
 import { useHijackSuggestions } from './useHijackSuggestions';
 
 interface HijackFormProps {
@@ -61,12 +61,10 @@ export function HijackForm({
       onDelete={isNew ? undefined : () => hijacks.remove(id)}
       onClose={onClose}
     >
-      <SuggestedTextField
+      <TriggerField
         {...fieldProps}
         name="trigger"
         label={t('hijack.trigger')}
-        placeholder={t('hijack.triggerPlaceholder')}
-        lengthLimit={MAX_TRIGGER_LENGTH}
         requiredMessage={t('hijack.triggerRequired')}
         suggestions={suggestions.triggers}
         onNext={() => form.setFocus('behaviour')}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SuggestedTextField } from '@/components/hijack/SuggestedTextField';
+import { TriggerField } from '@/components/hijack/TriggerField';
 import { useHijackSuggestions } from '@/components/hijack/useHijackSuggestions';
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
 import { createFormResolver } from '@/components/shared/formResolver';
@@ -12,7 +12,6 @@ import { FormTextField } from '@/components/shared/FormTextField';
 import { RecordLoader } from '@/components/shared/RecordLoader';
 import { useToast } from '@/components/shared/Toast';
 import { useTextParam } from '@/components/shared/useTextParam';
-import { MAX_TRIGGER_LENGTH } from '@/lib/domain/hijack';
 import { toLocalDate } from '@/lib/domain/localDate';
 import {
   MAX_PLAN_ACTION_LENGTH,
@@ -60,15 +59,13 @@ function PlanForm({ initialValues, plan }: PlanFormProps): ReactNode {
       onDelete={plan && (() => plans.remove(plan.id))}
       deletionTexts={t('plans.deletion', { returnObjects: true })}
     >
-      <SuggestedTextField
+      <TriggerField
         control={form.control}
         name="trigger"
         label={t('plans.trigger')}
         placeholder={t('plans.triggerPlaceholder')}
-        lengthLimit={MAX_TRIGGER_LENGTH}
         requiredMessage={t('plans.triggerRequired')}
         suggestions={suggestions.triggers}
-        autoCapitalize="none"
         onNext={() => form.setFocus('action')}
       />
       <FormTextField

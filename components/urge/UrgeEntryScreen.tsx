@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SuggestedTextField } from '@/components/hijack/SuggestedTextField';
+import { TriggerField } from '@/components/hijack/TriggerField';
 import { useHijackSuggestions } from '@/components/hijack/useHijackSuggestions';
 import { FormSafetyCard } from '@/components/safety/FormSafetyCard';
 import { createFormResolver } from '@/components/shared/formResolver';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { RecordLoader } from '@/components/shared/RecordLoader';
 import { useDateFormat } from '@/components/shared/useDateFormat';
-import { MAX_TRIGGER_LENGTH } from '@/lib/domain/hijack';
 import { urgeFormSchema, type Urge, type UrgeFormValues } from '@/lib/domain/urge';
 import { useStores } from '@/lib/stores/hooks';
 
@@ -33,14 +32,11 @@ function UrgeForm({ urge }: { urge: Urge }): ReactNode {
       onSave={(values) => urges.save({ ...urge, ...values })}
       onDelete={() => urges.remove(urge.id)}
     >
-      <SuggestedTextField
+      <TriggerField
         control={form.control}
         name="trigger"
         label={t('urge.trigger')}
-        placeholder={t('hijack.triggerPlaceholder')}
-        lengthLimit={MAX_TRIGGER_LENGTH}
         suggestions={suggestions.triggers}
-        autoCapitalize="none"
         tone="success"
       />
       <FormSafetyCard control={form.control} />
